@@ -1,0 +1,42 @@
+// Command porteira is the production server and its administration commands.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io/fs"
+	"maps"
+	"os"
+	"os/signal"
+	"slices"
+	"strings"
+	"syscall"
+
+	"github.com/joho/godotenv"
+)
+
+var commands = map[string]func(ctx context.Context, arguments []string) error{
+	"serve":         runServe,
+	"migrate":       runMigrate,
+	"verify-ledger": runVerifyLedger,
+}
+
+func main() {
+	if err := runCommand(os.Args[1:]); err != nil {
+		fmt.Fprintln(os.Stderr, "porteira:", err)
+		os.Exit(1)
+	}
+}
+
+func runCommand(arguments []string) error {
+	if len(arguments) == 0 || commands[arguments[0]] == nil {
+		return fmt.Errorf("usage: porteira %s", strings.Join(slices.Sorted(maps.Keys(commands)), " | "))
+	}
+	if err := godotenv.Load(); err != nil && !errors.Is(err, fs.ErrNotExist) {
+		return fmt.Errorf("read .env: %w", err)
+	}
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+	return commands[arguments[0]](ctx, arguments[1:])
+}

@@ -1,0 +1,61 @@
+package app
+
+import (
+	"fmt"
+	"log/slog"
+	"net/url"
+
+	"github.com/caarlos0/env/v11"
+
+	"porteira/server/internal/auth"
+)
+
+const minSecretLength = 32
+
+// Config is the production configuration. docs/deployment.md describes each variable.
+type Config struct {
+	DatabaseURL         string     `env:"DATABASE_URL,notEmpty"`
+	PublicURL           url.URL    `env:"PUBLIC_URL,notEmpty"`
+	SessionSecret       string     `env:"SESSION_SECRET,notEmpty"`
+	Host                string     `env:"HOST"`
+	Port                string     `env:"PORT" envDefault:"8080"`
+	LogLevel            slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	TrustedProxies      []string   `env:"TRUSTED_PROXIES"`
+	AppleAppIDs         []string   `env:"APPLE_APP_IDS"`
+	AndroidPackage      string     `env:"ANDROID_PACKAGE" envDefault:"br.com.porteira.app"`
+	AndroidFingerprints []string   `env:"ANDROID_CERT_FINGERPRINTS"`
+	RateLimit           uint64     `env:"RATE_LIMIT_PER_MINUTE" envDefault:"600"`
+	StrictRateLimit     uint64     `env:"STRICT_RATE_LIMIT_PER_MINUTE" envDefault:"30"`
+}
+
+// ParseConfig reads and validates environment, a map from variable name to value.
+func ParseConfig(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, err
+	}
+	if len(config.SessionSecret) < minSecretLength {
+		return Config{}, fmt.Errorf("SESSION_SECRET has length=%d, below minLength=%d: generate one with `openssl rand -hex 32`",
+			len(config.SessionSecret), minSecretLength)
+	}
+	if config.PublicURL.Scheme != "https" && config.PublicURL.Hostname() != "localhost" {
+		return Config{}, fmt.Errorf("PUBLIC_URL=%s must start with https://, which passkeys require", config.PublicURL.String())
+	}
+	return config, nil
+}
+
+// GetOrigin returns the scheme, host and port of PUBLIC_URL.
+func (c Config) GetOrigin() string {
+	return c.PublicURL.Scheme + "://" + c.PublicURL.Host
+}
+
+// GetDomain returns the passkey domain, which is the host of PUBLIC_URL.
+func (c Config) GetDomain() auth.Domain {
+	return auth.Domain{
+		RelyingPartyID:      c.PublicURL.Hostname(),
+		Origins:             []string{c.GetOrigin()},
+		AppleAppIDs:         c.AppleAppIDs,
+		AndroidPackage:      c.AndroidPackage,
+		AndroidFingerprints: c.AndroidFingerprints,
+	}
+}

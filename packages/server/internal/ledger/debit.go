@@ -1,0 +1,70 @@
+package ledger
+
+import (
+	"fmt"
+	"net/http"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"porteira/server/internal/api"
+	"porteira/server/internal/apierror"
+	"porteira/server/internal/locale"
+)
+
+// Refusals of a debit.
+var (
+	ErrCustomerBlocked     = apierror.Define(http.StatusForbidden, "customer_blocked")
+	ErrInsufficientBalance = apierror.Define(http.StatusUnprocessableEntity, "insufficient_balance")
+	ErrRecoveryLimit       = apierror.Define(http.StatusUnprocessableEntity, "recovery_limit")
+)
+
+// After a lost-phone recovery, outgoing money is capped for a time.
+const (
+	RecoveryLimitCents    = 1_000_00
+	RecoveryLimitDuration = 24 * time.Hour
+)
+
+// CheckDebit returns the refusal that a debit of amountCents would get. Previews call it without a lock.
+func CheckDebit(db *gorm.DB, account Account, amountCents int64, now time.Time) error {
+	if err := CheckRecoveryLimit(db, account, amountCents, now); err != nil {
+		return err
+	}
+	if amountCents > account.BalanceCents {
+		return ErrInsufficientBalance.WithParams(locale.NewAmountParam("balance", account.BalanceCents))
+	}
+	return nil
+}
+
+// CheckRecoveryLimit refuses outgoing money above the cap that follows a recovery.
+func CheckRecoveryLimit(db *gorm.DB, account Account, amountCents int64, now time.Time) error {
+	if account.RecoveredAt == nil || now.Sub(*account.RecoveredAt) >= RecoveryLimitDuration {
+		return nil
+	}
+	spentCents, err := SumDebitsSince(db, account.ID, *account.RecoveredAt)
+	if err != nil {
+		return err
+	}
+	if spentCents+amountCents > RecoveryLimitCents {
+		return ErrRecoveryLimit.WithParams(
+			locale.NewAmountParam("limit", RecoveryLimitCents),
+			locale.NewTimeParam("endsAt", account.RecoveredAt.Add(RecoveryLimitDuration)))
+	}
+	return nil
+}
+
+// SumDebitsSince totals an account's unreversed debits, of the given kinds or of all. It has no
+// upper time bound: another server, whose clock is ahead, may already have committed a later row.
+func SumDebitsSince(db *gorm.DB, accountID uuid.UUID, start time.Time, kinds ...api.TransactionKind) (int64, error) {
+	query := db.Model(&Transaction{}).Select("coalesce(-sum(amount_cents), 0)::bigint").
+		Where("account_id = ? AND created_at >= ? AND amount_cents < 0 AND status <> ?", accountID, start, api.TransactionStatusReversed)
+	if len(kinds) > 0 {
+		query = query.Where("kind IN ?", kinds)
+	}
+	var totalCents int64
+	if err := query.Find(&totalCents).Error; err != nil {
+		return 0, fmt.Errorf("sum debits accountID=%s: %w", accountID, err)
+	}
+	return totalCents, nil
+}

@@ -1,0 +1,25 @@
+// Package payment moves money between accounts and to and from other institutions.
+package payment
+
+import (
+	"net/http"
+
+	"porteira/server/internal/apierror"
+	"porteira/server/internal/core"
+)
+
+// Refusals of a transfer.
+var (
+	ErrInvalidPixKey         = apierror.Define(http.StatusUnprocessableEntity, "invalid_pix_key")
+	ErrEmptyPixKey           = apierror.Define(http.StatusUnprocessableEntity, "empty_pix_key")
+	ErrAmbiguousPixKey       = apierror.Define(http.StatusUnprocessableEntity, "ambiguous_pix_key")
+	ErrSelfPayment           = apierror.Define(http.StatusUnprocessableEntity, "self_payment")
+	ErrRecipientNameRequired = apierror.Define(http.StatusUnprocessableEntity, "recipient_name_required")
+	ErrRecipientChanged      = apierror.Define(http.StatusConflict, "recipient_changed")
+	ErrNightLimit            = apierror.Define(http.StatusUnprocessableEntity, "night_limit")
+)
+
+// Service sends and receives payments.
+type Service struct {
+	core.Services
+}

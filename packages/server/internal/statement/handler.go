@@ -1,0 +1,21 @@
+package statement
+
+import (
+	"context"
+
+	"porteira/server/internal/api"
+	"porteira/server/internal/auth"
+)
+
+// Handler serves statement operations.
+type Handler struct{ Service *Service }
+
+func (h Handler) ListTransactions(ctx context.Context, request api.ListTransactionsRequestObject) (api.ListTransactionsResponseObject, error) {
+	page, err := h.Service.ListTransactions(ctx, auth.GetPrincipal(ctx).AccountID, request.Params)
+	return api.ListTransactions200JSONResponse(page), err
+}
+
+func (h Handler) GetTransaction(ctx context.Context, request api.GetTransactionRequestObject) (api.GetTransactionResponseObject, error) {
+	transaction, err := h.Service.GetTransaction(ctx, auth.GetPrincipal(ctx).AccountID, request.ID)
+	return api.GetTransaction200JSONResponse(transaction), err
+}

@@ -1,0 +1,564 @@
+# Bundled from openapi/*.yaml by `go generate ./...`. Edit those files.
+openapi: 3.0.3
+info:
+  title: Porteira API
+  version: 0.1.0
+  description: >-
+    Amounts are integer cents in BRL, decimals are strings, and dates are in America/Sao_Paulo. `x-customer-statuses` lists the customer statuses that may call an operation; the default is active and blocked for GET, and active for other methods. `x-rate-limit: strict` selects the lower rate limit. `x-long-running: true` raises the request timeout from 10 to 120 seconds.
+security:
+  - bearerAuth: []
+paths:
+  /auth/passkey/challenge:
+    post:
+      operationId: createSignInChallenge
+      summary: Start a sign-in. The response is the same for known and unknown tax IDs.
+      security: []
+      x-rate-limit: strict
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [taxId]
+              properties:
+                taxId: {type: string, maxLength: 60}
+            example: {taxId: 123.456.789-09}
+      responses:
+        '200':
+          description: WebAuthn request options.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Challenge'}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/passkey/verify:
+    post:
+      operationId: verifySignIn
+      summary: Verify the assertion and create a session.
+      security: []
+      x-rate-limit: strict
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [challengeId, credential]
+              properties:
+                challengeId: {type: string, format: uuid}
+                credential: {$ref: '#/components/schemas/WebAuthnJson'}
+                deviceName: {type: string, maxLength: 80}
+            example: {challengeId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9401, credential: {}}
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SessionToken'}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/session/renew:
+    post:
+      operationId: renewSession
+      summary: Exchange a valid token for a new one, up to 12 hours after the sign-in.
+      x-customer-statuses: [pending_review, active, rejected, blocked]
+      responses:
+        '200':
+          description: The renewed token.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SessionToken'}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/session:
+    get:
+      operationId: getSessionCustomer
+      summary: Get the signed-in customer's identity and status.
+      x-customer-statuses: [pending_review, active, rejected, blocked]
+      responses:
+        '200':
+          description: The session's customer.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SessionCustomer'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteSession
+      summary: Sign out.
+      x-customer-statuses: [pending_review, active, rejected, blocked]
+      responses:
+        '204': {description: The session is revoked.}
+        default: {$ref: '#/components/responses/Error'}
+  /auth/confirmations:
+    post:
+      operationId: createConfirmation
+      summary: Create a challenge that authorizes exactly one request.
+      x-customer-statuses: [active, blocked]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [method, path, idempotencyKey, bodySha256]
+              properties:
+                method: {type: string, pattern: '^(POST|PUT|PATCH|DELETE)$'}
+                path: {type: string, maxLength: 200, pattern: '^/\S*$'}
+                idempotencyKey: {type: string, format: uuid}
+                bodySha256:
+                  type: string
+                  pattern: '^[0-9a-fA-F]{64}$'
+                  description: Hex digest of the exact body bytes.
+            example:
+              method: POST
+              path: /transfers
+              idempotencyKey: 7c9e6679-7425-40de-944b-e07fc1f90ae7
+              bodySha256: e3b0c44298fc1c149afbf4c8996fb92427ae41e4649b934ca495991b7852b855
+      responses:
+        '200':
+          description: WebAuthn request options.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Challenge'}
+        default: {$ref: '#/components/responses/Error'}
+  /idempotency-keys/{key}:
+    get:
+      operationId: getIdempotencyKey
+      summary: Read the outcome of a request whose response was lost.
+      parameters:
+        - {name: key, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '200':
+          description: The outcome.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Outcome'}
+        default: {$ref: '#/components/responses/Error'}
+  /account:
+    get:
+      operationId: getAccount
+      summary: Get the customer's account and balance.
+      responses:
+        '200':
+          description: The account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Account'}
+        default: {$ref: '#/components/responses/Error'}
+  /home:
+    get:
+      operationId: getHome
+      summary: Get everything on Home in one round trip.
+      responses:
+        '200':
+          description: The Home summary.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Home'}
+        default: {$ref: '#/components/responses/Error'}
+  /transactions:
+    get:
+      operationId: listTransactions
+      summary: List the statement, newest first. A query covers at most 90 days; the default is the last 30.
+      parameters:
+        - {name: from, in: query, description: Inclusive., schema: {type: string, format: date}}
+        - {name: to, in: query, description: Inclusive., schema: {type: string, format: date}}
+        - {name: direction, in: query, schema: {$ref: '#/components/schemas/TransactionDirection'}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of transactions.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TransactionPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /transactions/{id}:
+    get:
+      operationId: getTransaction
+      summary: Get one transaction, with everything that its receipt shows.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The transaction.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Transaction'}
+        default: {$ref: '#/components/responses/Error'}
+  /pix/resolve:
+    post:
+      operationId: resolvePix
+      summary: Normalize a Pix key as typed, and look up its holder.
+      x-rate-limit: strict
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [pixKeyOrBrCode]
+              properties:
+                pixKeyOrBrCode: {type: string, maxLength: 1024}
+            example: {pixKeyOrBrCode: (66) 99900-0142}
+      responses:
+        '200':
+          description: The key and, when it is held here, its holder.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PixResolution'}
+        default: {$ref: '#/components/responses/Error'}
+  /pix/recent-recipients:
+    get:
+      operationId: listRecentRecipients
+      summary: List the keys that the customer paid most recently.
+      responses:
+        '200':
+          description: At most 8 recipients, most recent first.
+          content:
+            application/json:
+              schema: {type: array, items: {$ref: '#/components/schemas/RecentRecipient'}}
+              example: [{name: Jonas Ribeiro, pixKey: '+5566999000142'}]
+        default: {$ref: '#/components/responses/Error'}
+  /transfers/preview:
+    post:
+      operationId: previewTransfer
+      summary: Apply every transfer rule without moving money.
+      x-rate-limit: strict
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TransferRequest'}
+      responses:
+        '200':
+          description: What the review shows.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TransferPreview'}
+        default: {$ref: '#/components/responses/Error'}
+  /transfers:
+    post:
+      operationId: createTransfer
+      summary: Send a transfer. Refusals include `night_limit` and `insufficient_balance`.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+        - $ref: '#/components/parameters/PasskeyConfirmation'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TransferRequest'}
+      responses:
+        '201':
+          description: The payer's transaction.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Transaction'}
+        default: {$ref: '#/components/responses/Error'}
+components:
+  securitySchemes:
+    bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
+  parameters:
+    ID: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: {type: string, maxLength: 100}
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      required: true
+      description: A retry with the same key returns the first result.
+      schema: {type: string, format: uuid}
+    PasskeyConfirmation:
+      name: Passkey-Confirmation
+      in: header
+      description: >-
+        Unpadded base64url of the JSON `{challengeId, credential}`. Required unless the idempotency key already has a result.
+      schema: {type: string, maxLength: 16384}
+  responses:
+    Error:
+      description: A refusal (4xx) or a failure (5xx).
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/ErrorBody'}
+          example: {code: insufficient_balance, message: 'Insufficient balance. You have R$500.00 available.'}
+  schemas:
+    ErrorBody:
+      type: object
+      required: [code, message]
+      properties:
+        code: {type: string}
+        message: {type: string, description: In the language of Accept-Language.}
+        fields:
+          type: object
+          description: A message for each invalid field.
+          additionalProperties: {type: string}
+    Cents: {type: integer, format: int64}
+    PositiveCents: {type: integer, format: int64, minimum: 1, maximum: 100000000000}
+    Decimal:
+      type: string
+      pattern: '^-?[0-9]{1,15}(\.[0-9]{1,16})?$'
+      x-go-type: decimal.Decimal
+      x-go-type-import: {path: github.com/shopspring/decimal}
+    WebAuthnJson:
+      type: object
+      description: Options or a credential in the WebAuthn JSON serialization.
+      additionalProperties: true
+      x-go-type: json.RawMessage
+    Challenge:
+      type: object
+      required: [challengeId, options]
+      properties:
+        challengeId: {type: string, format: uuid}
+        options: {$ref: '#/components/schemas/WebAuthnJson'}
+      example:
+        challengeId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9401
+        options:
+          challenge: q0dGZ3pXh1m8yYk2nS7bVw4tLr5cEo9uAi6fJx3DPlM
+          rpId: localhost
+          timeout: 300000
+          userVerification: required
+    CustomerStatus: {type: string, enum: [pending_review, active, rejected, blocked]}
+    CustomerKind: {type: string, enum: [individual, company]}
+    SessionCustomer:
+      type: object
+      required: [id, taxId, kind, legalName, status]
+      properties:
+        id: {type: string, format: uuid}
+        taxId: {type: string}
+        kind: {$ref: '#/components/schemas/CustomerKind'}
+        legalName: {type: string}
+        status: {$ref: '#/components/schemas/CustomerStatus'}
+      example: &sessionCustomer
+        id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9402
+        taxId: '12345678909'
+        kind: individual
+        legalName: Marta Albuquerque
+        status: active
+    SessionToken:
+      type: object
+      required: [token, customer]
+      properties:
+        token: {type: string, description: A JWT that lasts 15 minutes.}
+        customer: {$ref: '#/components/schemas/SessionCustomer'}
+      example: {token: header.claims.signature, customer: *sessionCustomer}
+    Outcome:
+      type: object
+      required: [status]
+      properties:
+        status:
+          type: string
+          enum: [completed, refused, pending, not_executed]
+          description: '`pending` lasts while a challenge for the key could still be used.'
+        result:
+          type: object
+          description: The response body of a completed request.
+          additionalProperties: true
+          x-go-type: json.RawMessage
+        error: {$ref: '#/components/schemas/ErrorBody'}
+      example: {status: not_executed}
+    Activity: {type: string, enum: [crops, cattle, mixed, agro_industry]}
+    InvestorProfile: {type: string, enum: [conservative, moderate, aggressive]}
+    Account:
+      type: object
+      required: [id, customerId, branch, number, balanceCents, receivableCents, currency, updatedAt]
+      properties:
+        id: {type: string, format: uuid}
+        customerId: {type: string, format: uuid}
+        branch: {type: string}
+        number: {type: string}
+        balanceCents: {$ref: '#/components/schemas/Cents'}
+        receivableCents: {$ref: '#/components/schemas/Cents'}
+        currency: {type: string, enum: [BRL]}
+        updatedAt: {type: string, format: date-time}
+      example: &account
+        id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9403
+        customerId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9402
+        branch: '0001'
+        number: 100001-2
+        balanceCents: 18432055
+        receivableCents: 0
+        currency: BRL
+        updatedAt: '2027-01-08T12:41:07Z'
+    ActionItem:
+      type: object
+      description: Something that waits for the customer, such as an instalment or a quote.
+      required: [category, tone, title, subtitle, link]
+      properties:
+        category: {$ref: '#/components/schemas/NotificationCategory'}
+        tone: {type: string, enum: [accent, warning, negative]}
+        title: {type: string}
+        subtitle: {type: string}
+        link: {type: string, description: The app path of the subject.}
+    Home:
+      type: object
+      required: [customer, account, dailyBalancesCents, recentTransactions, actionItems, unreadNotificationCount]
+      properties:
+        customer: {$ref: '#/components/schemas/SessionCustomer'}
+        account: {$ref: '#/components/schemas/Account'}
+        dailyBalancesCents:
+          type: array
+          description: The closing balance of 31 days, oldest first, ending with the current balance.
+          items: {$ref: '#/components/schemas/Cents'}
+        recentTransactions: {type: array, items: {$ref: '#/components/schemas/Transaction'}}
+        actionItems: {type: array, items: {$ref: '#/components/schemas/ActionItem'}}
+        unreadNotificationCount: {type: integer}
+      example:
+        customer:
+          id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9402
+          taxId: '12345678909'
+          kind: individual
+          legalName: Marta Albuquerque
+          status: active
+        account: *account
+        dailyBalancesCents: [12184055, 14250000, 13400000, 18712055, 18432055]
+        recentTransactions:
+          - id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a94e2
+            accountId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9403
+            kind: pix_out
+            amountCents: -280000
+            counterparty: Jonas Ribeiro
+            description: Conserto da cerca
+            status: completed
+            idempotencyKey: 7c9e6679-7425-40de-944b-e07fc1f90ae7
+            createdAt: '2027-01-08T12:41:07Z'
+            completedAt: '2027-01-08T12:41:07Z'
+            payer: {name: Marta Albuquerque, taxId: '***.456.789-**', institution: Porteira}
+            recipient: {name: Jonas Ribeiro, taxId: '***.482.117-**', institution: Porteira}
+            details: {pixKey: '+5566999000142'}
+        actionItems: []
+        unreadNotificationCount: 1
+    NotificationCategory:
+      type: string
+      enum: [security, payments, consortium, investments, insurance, hedge, support]
+    TransactionDirection: {type: string, enum: [in, out]}
+    TransactionKind:
+      type: string
+      enum: [pix_out, pix_in, ted_out, ted_in, bill, consortium, investment, insurance, fee, hedge]
+    TransactionStatus: {type: string, enum: [pending, completed, failed, reversed]}
+    Party:
+      type: object
+      required: [name]
+      properties:
+        name: {type: string}
+        taxId: {type: string, description: Formatted. A CPF is masked unless the customer typed it.}
+        institution: {type: string, description: Absent when another institution is not identified.}
+    TransactionDetails:
+      type: object
+      description: The receipt fields that depend on the kind.
+      properties:
+        pixKey: {type: string}
+        txid: {type: string}
+        branch: {type: string}
+        accountNumber: {type: string}
+        digitableLine: {type: string}
+        dueDate: {type: string, format: date}
+        fineCents: {$ref: '#/components/schemas/Cents'}
+        interestCents: {$ref: '#/components/schemas/Cents'}
+        taxCents: {$ref: '#/components/schemas/Cents'}
+        link: {type: string, description: 'The app path of the quota, order, proposal or hedge.'}
+    Transaction:
+      type: object
+      required: [id, accountId, kind, amountCents, counterparty, description, status, idempotencyKey, createdAt, payer, recipient, details]
+      properties:
+        id: {type: string, format: uuid}
+        accountId: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/TransactionKind'}
+        amountCents: {$ref: '#/components/schemas/Cents'}
+        counterparty: {type: string}
+        description: {type: string}
+        status: {$ref: '#/components/schemas/TransactionStatus'}
+        idempotencyKey: {type: string, format: uuid}
+        createdAt: {type: string, format: date-time}
+        completedAt: {type: string, format: date-time}
+        executeAt: {type: string, format: date-time, description: When a scheduled transfer is sent.}
+        reversedTransactionId: {type: string, format: uuid, description: Present on a refund.}
+        payer: {$ref: '#/components/schemas/Party'}
+        recipient: {$ref: '#/components/schemas/Party'}
+        details: {$ref: '#/components/schemas/TransactionDetails'}
+      example: &transaction
+        id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a94e2
+        accountId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9403
+        kind: pix_out
+        amountCents: -280000
+        counterparty: Jonas Ribeiro
+        description: Conserto da cerca
+        status: completed
+        idempotencyKey: 7c9e6679-7425-40de-944b-e07fc1f90ae7
+        createdAt: '2027-01-08T12:41:07Z'
+        completedAt: '2027-01-08T12:41:07Z'
+        payer: {name: Marta Albuquerque, taxId: '***.456.789-**', institution: Porteira}
+        recipient: {name: Jonas Ribeiro, taxId: '***.482.117-**', institution: Porteira}
+        details: {pixKey: '+5566999000142'}
+    TransactionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Transaction'}}
+        nextCursor: {type: string, nullable: true, x-go-type-skip-optional-pointer: false}
+      example: {items: [*transaction], nextCursor: null}
+    PixKeyType: {type: string, enum: [taxId, phone, email, random]}
+    PixRecipient:
+      type: object
+      nullable: true
+      description: Null for a key held at another institution.
+      x-go-type-skip-optional-pointer: false
+      required: [id, name, taxId, institution]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        taxId: {type: string, description: 'Formatted, with a CPF masked.'}
+        institution: {type: string}
+    PixResolution:
+      type: object
+      required: [keyType, pixKey, amountCents, recipient]
+      properties:
+        keyType: {$ref: '#/components/schemas/PixKeyType'}
+        pixKey: {type: string, description: The stored form.}
+        amountCents: {type: integer, format: int64, nullable: true, x-go-type-skip-optional-pointer: false}
+        recipient: {$ref: '#/components/schemas/PixRecipient'}
+      example:
+        keyType: phone
+        pixKey: '+5566999000142'
+        amountCents: null
+        recipient:
+          id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9404
+          name: Jonas Ribeiro
+          taxId: '***.482.117-**'
+          institution: Porteira
+    RecentRecipient:
+      type: object
+      required: [name, pixKey]
+      properties:
+        name: {type: string}
+        pixKey: {type: string}
+    TransferRequest:
+      type: object
+      additionalProperties: false
+      required: [type, amountCents]
+      properties:
+        type: {type: string, enum: [pix]}
+        amountCents: {$ref: '#/components/schemas/PositiveCents'}
+        description: {type: string, maxLength: 140}
+        pixKey:
+          type: string
+          maxLength: 200
+          description: Eleven bare digits that form a valid CPF are that CPF, as in the stored form.
+        txid: {type: string, maxLength: 99}
+        recipientName: {type: string, maxLength: 140, description: Required for a key held elsewhere.}
+        expectedRecipientId:
+          type: string
+          maxLength: 36
+          description: The `recipient.id` that the payer reviewed, or `external`. A mismatch is refused.
+      example: {type: pix, pixKey: '+5566999000142', amountCents: 280000, description: Conserto da cerca}
+    TransferPreview:
+      type: object
+      required: [balanceAfterCents, isFirstPayment]
+      properties:
+        balanceAfterCents: {$ref: '#/components/schemas/Cents'}
+        isFirstPayment: {type: boolean, description: The customer has never paid this recipient.}
+      example: {balanceAfterCents: 18152055, isFirstPayment: true}
