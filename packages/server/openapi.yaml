@@ -386,13 +386,14 @@ components:
         updatedAt: '2027-01-08T12:41:07Z'
     ActionItem:
       type: object
-      description: Something that waits for the customer, such as an instalment or a quote.
+      description: Something that waits for the customer. Its texts hold no amount, since Home can hide amounts.
       required: [category, tone, title, subtitle, link]
       properties:
         category: {$ref: '#/components/schemas/NotificationCategory'}
         tone: {type: string, enum: [accent, warning, negative]}
         title: {type: string}
         subtitle: {type: string}
+        amountCents: {$ref: '#/components/schemas/Cents'}
         link: {type: string, description: The app path of the subject.}
     Home:
       type: object

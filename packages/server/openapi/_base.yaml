@@ -14,8 +14,7 @@ components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
   parameters:
-    ID:
-      { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    ID: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
     Cursor:
       name: cursor
       in: query

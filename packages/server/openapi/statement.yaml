@@ -59,7 +59,20 @@ components:
     Transaction:
       type: object
       required:
-        [id, accountId, kind, amountCents, counterparty, description, status, idempotencyKey, createdAt, payer, recipient, details]
+        [
+          id,
+          accountId,
+          kind,
+          amountCents,
+          counterparty,
+          description,
+          status,
+          idempotencyKey,
+          createdAt,
+          payer,
+          recipient,
+          details,
+        ]
       properties:
         id: { type: string, format: uuid }
         accountId: { type: string, format: uuid }

@@ -1,0 +1,24 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Column } from '../Stack';
+import { Text } from '../Text';
+
+/** A field's label above, and its error or hint below. */
+export function FieldFrame({ label, errorMessage, hint, children }) {
+  useAnnouncement(errorMessage);
+  return (
+    <Column gap="sm">
+      {label && <Text weight="medium">{label}</Text>}
+      {children}
+      {errorMessage && (
+        <Text role="alert" variant="caption" color="negative">
+          {errorMessage}
+        </Text>
+      )}
+      {!errorMessage && hint && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}

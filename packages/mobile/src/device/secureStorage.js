@@ -1,0 +1,9 @@
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStorage = {
+  getItem: (name) => getItemAsync(name, OPTIONS),
+  setItem: (name, value) => setItemAsync(name, value, OPTIONS),
+  removeItem: (name) => deleteItemAsync(name, OPTIONS),
+};

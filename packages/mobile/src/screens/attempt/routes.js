@@ -1,0 +1,1 @@
+export const attemptRoutes = [{ name: 'Attempt', getComponent: () => require('./AttemptScreen').AttemptScreen }];

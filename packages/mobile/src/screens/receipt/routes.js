@@ -1,0 +1,7 @@
+export const receiptRoutes = [
+  {
+    name: 'Receipt',
+    path: 'transactions/:transactionId',
+    getComponent: () => require('./ReceiptScreen').ReceiptScreen,
+  },
+];

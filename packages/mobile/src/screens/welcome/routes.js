@@ -1,0 +1,3 @@
+export const welcomeRoutes = [
+  { name: 'Welcome', audiences: ['signedOut'], getComponent: () => require('./WelcomeScreen').WelcomeScreen },
+];

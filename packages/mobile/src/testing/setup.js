@@ -1,0 +1,18 @@
+import { configure } from '@testing-library/react-native';
+
+import { applyLanguage } from '../services/i18n';
+
+// expo-linking reads the scheme from a native manifest, which Jest does not have.
+jest.mock('expo-linking', () => ({ createURL: (path) => `porteira://${path}` }));
+
+configure({ asyncUtilTimeout: 2_000 });
+
+beforeEach(async () => {
+  // Friday 2027-01-08 at 10:00, Brasília time.
+  jest.setSystemTime(Date.parse('2027-01-08T13:00:00Z'));
+  await applyLanguage('en');
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});
