@@ -1,6 +1,7 @@
 const { test: baseTest, expect } = require('@playwright/test');
 
 const { AppDriver } = require('./AppDriver');
+const { BackOfficeDriver } = require('./BackOfficeDriver');
 const { DevApi } = require('./DevApi');
 const logins = require('../../dev/logins.json');
 
@@ -24,6 +25,17 @@ const test = baseTest.extend({
     await page.addInitScript((preferences) => (localStorage.preferences ??= preferences), JSON.stringify({ theme }));
     await provideFixture(new AppDriver(page, locale));
     expect(pageErrors).toEqual([]);
+  },
+
+  /** A staff member's desktop browser. */
+  backOffice: async ({ browser, locale, theme }, provideFixture) => {
+    const context = await browser.newContext({
+      viewport: { width: 1280, height: 800 },
+      deviceScaleFactor: 1,
+      colorScheme: theme,
+    });
+    await provideFixture(new BackOfficeDriver(await context.newPage(), locale));
+    await context.close();
   },
 
   /** The app on a second phone. */

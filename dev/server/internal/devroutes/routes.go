@@ -16,8 +16,10 @@ import (
 
 // Routes holds the app and the fakes that the routes control.
 type Routes struct {
-	App   *app.App
-	Clock *fake.Clock
+	App        *app.App
+	Clock      *fake.Clock
+	MailSender *fake.MailSender
+	RateSource *fake.RateSource
 }
 
 // RegisterRoutes adds the routes under /dev.
@@ -26,6 +28,15 @@ func (r Routes) RegisterRoutes(router gin.IRouter) {
 	group.POST("/customers", handleJSON(r.createCustomer))
 	group.PUT("/clock", handleJSON(r.setClock))
 	group.POST("/jobs/run", handleJSON(r.runJobs))
+	group.GET("/staff/:loginId", r.signInStaff)
+	r.registerCustomerRoutes(group)
+	r.registerProfileRoutes(group)
+	r.registerPaymentRoutes(group)
+	r.registerBillRoutes(group)
+	r.registerConsortiumRoutes(group)
+	r.registerInvestmentRoutes(group)
+	r.registerHedgeRoutes(group)
+	r.registerInsuranceRoutes(group)
 }
 
 // handleJSON decodes an optional JSON body and reports any error in full.

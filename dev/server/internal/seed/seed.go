@@ -16,8 +16,19 @@ import (
 func CreateData(ctx context.Context, application *app.App, businessClock *fake.Clock, logins map[string]login.Login) error {
 	now := businessClock.Now()
 	history := &timeline{app: application, now: now, today: calendar.GetDate(now)}
+	history.addStaff()
 	history.addCustomers(logins)
 	history.addPayments()
+	history.addBills()
+	history.addPartners()
+	history.addConsortiums()
+	history.addInvestments()
+	history.addHedges()
+	history.addInsurance()
+	history.addSupport()
+	history.addCashBook()
+	history.addForecast()
+	history.addNotifications()
 
 	defer func() { businessClock.SetTime(clock.System{}.Now()) }()
 	return history.replayEvents(ctx, businessClock)

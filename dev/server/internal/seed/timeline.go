@@ -19,7 +19,8 @@ type timeline struct {
 	app   *app.App
 	now   time.Time
 	today calendar.Date
-	// customers is filled by the earliest event, so only event functions may read it.
+	// team and customers are filled by the earliest events, so only event functions may read them.
+	team      Team
 	customers customers
 	events    []event
 }

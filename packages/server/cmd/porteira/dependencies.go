@@ -7,10 +7,14 @@ import (
 	"os"
 
 	"github.com/caarlos0/env/v11"
+	"gorm.io/gorm"
 
 	"porteira/server/internal/app"
 	"porteira/server/internal/clock"
 	"porteira/server/internal/database"
+	"porteira/server/internal/document"
+	"porteira/server/internal/mail"
+	"porteira/server/internal/marketdata"
 	"porteira/server/internal/middleware"
 )
 
@@ -31,7 +35,19 @@ func runWithApp(ctx context.Context, runAction func(application *app.App, config
 	}
 	defer func() { err = errors.Join(err, database.Close(db)) }()
 
-	application, err := app.New(app.Dependencies{
+	dependencies, err := buildDependencies(config, db, logger)
+	if err != nil {
+		return err
+	}
+	application, err := app.New(dependencies)
+	if err != nil {
+		return err
+	}
+	return runAction(application, config)
+}
+
+func buildDependencies(config app.Config, db *gorm.DB, logger *slog.Logger) (app.Dependencies, error) {
+	dependencies := app.Dependencies{
 		DB:             db,
 		Logger:         logger,
 		Clock:          clock.System{},
@@ -40,9 +56,16 @@ func runWithApp(ctx context.Context, runAction func(application *app.App, config
 		Domain:         config.GetDomain(),
 		RateLimits:     middleware.RateLimits{DefaultPerMinute: config.RateLimit, StrictPerMinute: config.StrictRateLimit},
 		TrustedProxies: config.TrustedProxies,
-	})
-	if err != nil {
-		return err
+		Origin:         config.GetOrigin(),
+		FontDirectory:  config.FontDirectory,
 	}
-	return runAction(application, config)
+	var documentsErr, mailErr, rateSourceErr error
+	dependencies.Documents, documentsErr = document.NewDirectoryStore(config.DocumentDirectory, []byte(config.DocumentSecret))
+	if config.SMTPURL != "" {
+		dependencies.MailSender, mailErr = mail.NewSMTPSender(config.SMTPURL, config.MailFrom)
+	}
+	if config.FXSourceURL != "" {
+		dependencies.RateSource, rateSourceErr = marketdata.NewPTAXClient(config.FXSourceURL)
+	}
+	return dependencies, errors.Join(documentsErr, mailErr, rateSourceErr)
 }

@@ -18,6 +18,7 @@ import (
 
 var commands = map[string]func(ctx context.Context, arguments []string) error{
 	"serve":         runServe,
+	"invite-staff":  runInviteStaff,
 	"migrate":       runMigrate,
 	"verify-ledger": runVerifyLedger,
 }

@@ -3,6 +3,7 @@
 package apitest
 
 import (
+	"io"
 	"log/slog"
 	"net/http"
 	"sync"
@@ -19,6 +20,7 @@ import (
 	"porteira/server/internal/calendar"
 	"porteira/server/internal/database"
 	"porteira/server/internal/database/databasetest"
+	"porteira/server/internal/document"
 	"porteira/server/internal/job"
 	"porteira/server/internal/ledger"
 	"porteira/server/internal/middleware"
@@ -30,18 +32,29 @@ const maxConnectionCount = 8
 // Server is the app under test. Its clocks are stopped on Friday 2027-01-08 at 10:00, Brasília time.
 type Server struct {
 	*app.App
-	T            testing.TB
-	Handler      http.Handler
-	Clock        *fake.Clock
-	SessionClock *fake.Clock
-	Logs         *LogRecorder
+	T                 testing.TB
+	Handler           http.Handler
+	Clock             *fake.Clock
+	SessionClock      *fake.Clock
+	Logs              *LogRecorder
+	MailSender        *fake.MailSender
+	DocumentDirectory string
 }
 
 // NewServer starts an app with no data. The test fails if it leaves the ledger inconsistent.
 func NewServer(t testing.TB, overrides ...func(*app.Dependencies)) *Server {
 	t.Helper()
 	startTime := ParseTime(t, "2027-01-08 10:00")
-	server := &Server{T: t, Clock: fake.NewStoppedClock(startTime), SessionClock: fake.NewStoppedClock(startTime), Logs: NewLogRecorder(t)}
+	server := &Server{
+		T:                 t,
+		Clock:             fake.NewStoppedClock(startTime),
+		SessionClock:      fake.NewStoppedClock(startTime),
+		Logs:              NewLogRecorder(t),
+		MailSender:        fake.NewMailSender(io.Discard),
+		DocumentDirectory: t.TempDir(),
+	}
+	documents, err := document.NewDirectoryStore(server.DocumentDirectory, []byte("document secret of the test server"))
+	require.NoError(t, err)
 	logger := slog.New(slog.NewTextHandler(server.Logs, nil))
 	dependencies := app.Dependencies{
 		DB:            openDatabase(t, server.Clock, logger),
@@ -51,12 +64,14 @@ func NewServer(t testing.TB, overrides ...func(*app.Dependencies)) *Server {
 		SessionSecret: []byte("session secret of the test server"),
 		Domain:        auth.Domain{RelyingPartyID: fake.RelyingPartyID, Origins: []string{fake.AppOrigin}},
 		RateLimits:    middleware.RateLimits{DefaultPerMinute: 1_000_000, StrictPerMinute: 1_000_000},
+		Origin:        fake.AppOrigin,
+		Documents:     documents,
+		MailSender:    server.MailSender,
 	}
 	for _, override := range overrides {
 		override(&dependencies)
 	}
 
-	var err error
 	server.App, err = app.New(dependencies)
 	require.NoError(t, err)
 	router, err := server.NewRouter()

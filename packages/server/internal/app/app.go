@@ -3,18 +3,36 @@ package app
 
 import (
 	"log/slog"
+	"slices"
 
 	"gorm.io/gorm"
 
 	"porteira/server/internal/auth"
+	"porteira/server/internal/bill"
+	"porteira/server/internal/cashbook"
+	"porteira/server/internal/clearing"
 	"porteira/server/internal/clock"
 	"porteira/server/internal/confirmation"
+	"porteira/server/internal/consortium"
 	"porteira/server/internal/core"
+	"porteira/server/internal/customer"
+	"porteira/server/internal/document"
+	"porteira/server/internal/forecast"
+	"porteira/server/internal/hedge"
 	"porteira/server/internal/home"
+	"porteira/server/internal/insurance"
+	"porteira/server/internal/investment"
 	"porteira/server/internal/job"
+	"porteira/server/internal/mail"
+	"porteira/server/internal/marketdata"
 	"porteira/server/internal/middleware"
+	"porteira/server/internal/notification"
+	"porteira/server/internal/partner"
 	"porteira/server/internal/payment"
+	"porteira/server/internal/profile"
+	"porteira/server/internal/staff"
 	"porteira/server/internal/statement"
+	"porteira/server/internal/support"
 )
 
 // Dependencies are what differs between production, development and tests.
@@ -28,14 +46,36 @@ type Dependencies struct {
 	Domain         auth.Domain
 	RateLimits     middleware.RateLimits
 	TrustedProxies []string
+	// Origin is the scheme, host and port at which browsers reach the server.
+	Origin        string
+	FontDirectory string
+	Documents     document.Store
+	// MailSender and RateSource are nil when they are not configured.
+	MailSender mail.Sender
+	RateSource marketdata.RateSource
 }
 
 // App holds one instance of every service.
 type App struct {
 	core.Services
-	Payments   *payment.Service
-	Statements *statement.Service
-	Home       *home.Service
+	Staff         *staff.Service
+	Payments      *payment.Service
+	Bills         *bill.Service
+	Statements    *statement.Service
+	CashBook      *cashbook.Service
+	Profiles      *profile.Service
+	Partners      *partner.Service
+	Consortiums   *consortium.Service
+	Investments   *investment.Service
+	MarketData    *marketdata.Service
+	Hedges        *hedge.Service
+	Insurance     *insurance.Service
+	Support       *support.Service
+	Forecasts     *forecast.Service
+	Customers     *customer.Service
+	Clearing      *clearing.Service
+	Notifications *notification.Service
+	Home          *home.Service
 
 	dependencies Dependencies
 }
@@ -56,13 +96,56 @@ func New(dependencies Dependencies) (*App, error) {
 	}
 
 	app := &App{Services: services, dependencies: dependencies}
-	app.Payments = &payment.Service{Services: services}
+	app.Staff = &staff.Service{Services: services, SessionClock: dependencies.SessionClock}
+	app.Payments = &payment.Service{Services: services, MailSender: dependencies.MailSender}
+	app.Bills = &bill.Service{Services: services}
 	app.Statements = &statement.Service{Services: services}
-	app.Home = &home.Service{Services: services, Statements: app.Statements}
+	app.CashBook = &cashbook.Service{Services: services}
+	app.Profiles = &profile.Service{Services: services}
+	app.Partners = &partner.Service{Services: services}
+	app.Consortiums = &consortium.Service{Services: services}
+	app.Investments = &investment.Service{Services: services}
+	app.MarketData = &marketdata.Service{Services: services, RateSource: dependencies.RateSource}
+	app.Hedges = &hedge.Service{Services: services}
+	app.Insurance = &insurance.Service{Services: services}
+	app.Support = &support.Service{Services: services, Consortiums: app.Consortiums, Hedges: app.Hedges, Insurance: app.Insurance}
+	app.Forecasts = &forecast.Service{Services: services, Consortiums: app.Consortiums, Investments: app.Investments, Hedges: app.Hedges}
+	app.Customers = &customer.Service{
+		Services:          services,
+		Documents:         dependencies.Documents,
+		PaymentCancellers: []customer.PaymentCanceller{app.Consortiums, app.Payments},
+	}
+	app.Clearing = &clearing.Service{
+		Services: services,
+		ReturnHandlers: map[clearing.SourceKind]clearing.ReturnHandler{
+			clearing.SourceKindTransfer:     app.Payments,
+			clearing.SourceKindBill:         app.Bills,
+			clearing.SourceKindDisbursement: app.Consortiums,
+		},
+	}
+	app.Notifications = &notification.Service{
+		Services:        services,
+		ReminderSources: []notification.ReminderSource{app.Consortiums, app.Investments, app.Hedges, app.Insurance},
+	}
+	app.Home = &home.Service{
+		Services:          services,
+		Statements:        app.Statements,
+		ActionItemSources: []home.ActionItemSource{app.Customers, app.Hedges, app.Consortiums, app.Insurance},
+	}
 	return app, nil
 }
 
 // ListJobs returns every periodic job.
 func (a *App) ListJobs() []job.Job {
-	return a.Auth.ListJobs()
+	return slices.Concat(
+		a.Payments.ListJobs(),
+		a.MarketData.ListJobs(),
+		a.Investments.ListJobs(),
+		a.Hedges.ListJobs(),
+		a.Consortiums.ListJobs(),
+		a.Customers.ListJobs(),
+		a.Notifications.ListJobs(),
+		a.Auth.ListJobs(),
+		a.Staff.ListJobs(),
+	)
 }

@@ -17,6 +17,12 @@ type Config struct {
 	DatabaseURL         string     `env:"DATABASE_URL,notEmpty"`
 	PublicURL           url.URL    `env:"PUBLIC_URL,notEmpty"`
 	SessionSecret       string     `env:"SESSION_SECRET,notEmpty"`
+	DocumentSecret      string     `env:"DOCUMENT_SECRET,notEmpty"`
+	DocumentDirectory   string     `env:"DOCUMENT_DIRECTORY,notEmpty"`
+	FontDirectory       string     `env:"FONT_DIRECTORY"`
+	SMTPURL             string     `env:"SMTP_URL"`
+	MailFrom            string     `env:"MAIL_FROM"`
+	FXSourceURL         string     `env:"FX_SOURCE_URL"`
 	Host                string     `env:"HOST"`
 	Port                string     `env:"PORT" envDefault:"8080"`
 	LogLevel            slog.Level `env:"LOG_LEVEL" envDefault:"info"`
@@ -34,9 +40,11 @@ func ParseConfig(environment map[string]string) (Config, error) {
 	if err != nil {
 		return Config{}, err
 	}
-	if len(config.SessionSecret) < minSecretLength {
-		return Config{}, fmt.Errorf("SESSION_SECRET has length=%d, below minLength=%d: generate one with `openssl rand -hex 32`",
-			len(config.SessionSecret), minSecretLength)
+	for name, secret := range map[string]string{"SESSION_SECRET": config.SessionSecret, "DOCUMENT_SECRET": config.DocumentSecret} {
+		if len(secret) < minSecretLength {
+			return Config{}, fmt.Errorf("%s has length=%d, below minLength=%d: generate one with `openssl rand -hex 32`",
+				name, len(secret), minSecretLength)
+		}
 	}
 	if config.PublicURL.Scheme != "https" && config.PublicURL.Hostname() != "localhost" {
 		return Config{}, fmt.Errorf("PUBLIC_URL=%s must start with https://, which passkeys require", config.PublicURL.String())

@@ -3,6 +3,7 @@ package app
 import (
 	"fmt"
 	"net/http"
+	"strings"
 
 	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
@@ -10,6 +11,7 @@ import (
 	"porteira/server"
 	"porteira/server/internal/api"
 	"porteira/server/internal/apierror"
+	"porteira/server/internal/backoffice"
 	"porteira/server/internal/middleware"
 )
 
@@ -50,6 +52,14 @@ func (a *App) NewRouter(outerMiddleware ...gin.HandlerFunc) (*Router, error) {
 	if err := a.registerAPIRoutes(engine, rateLimiter); err != nil {
 		return nil, err
 	}
+	backOffice := &backoffice.Site{
+		Staff:         a.Staff,
+		RateLimiter:   rateLimiter,
+		Sections:      a.ListSections(),
+		IsHTTPS:       strings.HasPrefix(a.dependencies.Origin, "https://"),
+		FontDirectory: a.dependencies.FontDirectory,
+	}
+	backOffice.RegisterRoutes(engine)
 	return &Router{Engine: engine, rateLimiter: rateLimiter}, nil
 }
 

@@ -36,7 +36,7 @@ func AddPasskey(tx *gorm.DB, customerID uuid.UUID, name string, credential Crede
 // VerifyPasskey returns the unrevoked passkey that signed challenge. The caller checks its owner.
 func (s *Service) VerifyPasskey(db *gorm.DB, challenge Challenge, assertion *Assertion) (Passkey, error) {
 	var passkey Passkey
-	result := db.Where("credential_id = ? AND revoked_at IS NULL", []byte(assertion.RawID)).Find(&passkey)
+	result := db.Where("credential_id = ? AND revoked_at IS NULL", assertion.RawID).Find(&passkey)
 	if result.Error != nil {
 		return Passkey{}, fmt.Errorf("find passkey: %w", result.Error)
 	}

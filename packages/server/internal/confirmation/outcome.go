@@ -35,7 +35,7 @@ func (s *Service) GetOutcome(ctx context.Context, customerID, key uuid.UUID) (ap
 	case err != nil:
 		return api.Outcome{}, fmt.Errorf("get outcome key=%s: %w", key, err)
 	case row.Refusal != nil:
-		return api.Outcome{Status: api.OutcomeStatusRefused, Error: row.Refusal.ToResponse(ctx)}, nil
+		return api.Outcome{Status: api.OutcomeStatusRefused, Error: row.Refusal.ToResponse(ctx)}, nil //nolint:nilerr // The refusal is the answer.
 	case row.Result != nil:
 		return api.Outcome{Status: api.OutcomeStatusCompleted, Result: row.Result}, nil
 	case row.HasUsableChallenge:

@@ -6,6 +6,7 @@ import (
 
 	"porteira/server/internal/apierror"
 	"porteira/server/internal/core"
+	"porteira/server/internal/mail"
 )
 
 // Refusals of a transfer.
@@ -22,4 +23,6 @@ var (
 // Service sends and receives payments.
 type Service struct {
 	core.Services
+	// MailSender is nil when SMTP is not configured.
+	MailSender mail.Sender
 }

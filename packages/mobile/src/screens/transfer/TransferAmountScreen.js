@@ -1,14 +1,13 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { AmountField } from '../../components/form/AmountField';
 import { buildTextRules } from '../../components/form/rules';
 import { TextField } from '../../components/form/TextField';
 import { PartyCard } from '../../components/PartyCard';
 import { Screen } from '../../components/Screen';
 import { StepHeading } from '../../components/StepHeading';
+import { SubmitAction } from '../../components/SubmitAction';
 import { useBalanceHint } from '../../hooks/useBalanceHint';
 import { useFormAction } from '../../hooks/useFormAction';
 import { previewTransfer } from '../../services/api/transfers';
@@ -27,15 +26,8 @@ export function TransferAmountScreen({ navigation, route }) {
     navigation.navigate('TransferReview', { transfer, recipient, preview: await previewTransfer(transfer) });
   });
 
-  const footer = (
-    <>
-      <ErrorNotice error={submit.error} />
-      <Button requiresConnection label={t('common.review')} isLoading={submit.isRunning} onPress={submit.run} />
-    </>
-  );
-
   return (
-    <Screen title={t('transfer.title')} footer={footer}>
+    <Screen title={t('transfer.title')} footer={<SubmitAction action={submit} label={t('common.review')} />}>
       <StepHeading title={t('transfer.amountQuestion')} />
       <PartyCard party={recipient ?? { name: formatPixKey(pixKey) }} />
       <AmountField

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { RecentRecipients } from './RecentRecipients';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
 import { StepHeading } from '../../components/StepHeading';
+import { SubmitAction } from '../../components/SubmitAction';
 import { useFormAction } from '../../hooks/useFormAction';
 import { resolvePix } from '../../services/api/transfers';
 import { pasteText } from '../../services/clipboard';
@@ -27,15 +27,8 @@ export function TransferRecipientScreen({ navigation }) {
     submit.run();
   }
 
-  const footer = (
-    <>
-      <ErrorNotice error={submit.error} />
-      <Button requiresConnection label={t('common.continue')} isLoading={submit.isRunning} onPress={submit.run} />
-    </>
-  );
-
   return (
-    <Screen title={t('transfer.title')} footer={footer}>
+    <Screen title={t('transfer.title')} footer={<SubmitAction action={submit} label={t('common.continue')} />}>
       <StepHeading title={t('transfer.recipientQuestion')} />
       <TextField
         control={form.control}

@@ -1,0 +1,5 @@
+package devroutes
+
+import "github.com/gin-gonic/gin"
+
+func (r Routes) registerHedgeRoutes(*gin.RouterGroup) {}

@@ -1,0 +1,3 @@
+package bill
+
+type Handler struct{ Service *Service }

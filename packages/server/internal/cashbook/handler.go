@@ -1,0 +1,3 @@
+package cashbook
+
+type Handler struct{ Service *Service }

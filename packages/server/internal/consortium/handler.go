@@ -1,0 +1,3 @@
+package consortium
+
+type Handler struct{ Service *Service }

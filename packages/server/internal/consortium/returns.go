@@ -1,0 +1,11 @@
+package consortium
+
+import (
+	"errors"
+
+	"gorm.io/gorm"
+
+	"porteira/server/internal/clearing"
+)
+
+func (s *Service) HandleReturn(*gorm.DB, clearing.Item) error { return errors.ErrUnsupported }

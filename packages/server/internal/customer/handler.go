@@ -1,0 +1,3 @@
+package customer
+
+type Handler struct{ Service *Service }

@@ -1,0 +1,5 @@
+package customer
+
+import "porteira/server/internal/job"
+
+func (s *Service) ListJobs() []job.Job { return nil }

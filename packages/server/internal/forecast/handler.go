@@ -1,0 +1,3 @@
+package forecast
+
+type Handler struct{ Service *Service }

@@ -1,0 +1,3 @@
+package hedge
+
+type Handler struct{ Service *Service }

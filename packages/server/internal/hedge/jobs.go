@@ -1,0 +1,5 @@
+package hedge
+
+import "porteira/server/internal/job"
+
+func (s *Service) ListJobs() []job.Job { return nil }

@@ -1,0 +1,3 @@
+package insurance
+
+type Handler struct{ Service *Service }

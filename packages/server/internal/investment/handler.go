@@ -1,0 +1,3 @@
+package investment
+
+type Handler struct{ Service *Service }

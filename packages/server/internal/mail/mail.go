@@ -1,0 +1,5 @@
+package mail
+
+type Sender interface{}
+
+func NewSMTPSender(smtpURL, fromAddress string) (Sender, error) { return nil, nil }

@@ -1,0 +1,3 @@
+package marketdata
+
+type Handler struct{ Service *Service }

@@ -1,0 +1,3 @@
+package notification
+
+type Handler struct{ Service *Service }

@@ -1,0 +1,3 @@
+package partner
+
+type Handler struct{ Service *Service }

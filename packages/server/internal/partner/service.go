@@ -1,0 +1,9 @@
+package partner
+
+import (
+	"porteira/server/internal/core"
+)
+
+type Service struct {
+	core.Services
+}

@@ -1,0 +1,9 @@
+package payment
+
+import (
+	"gorm.io/gorm"
+
+	"porteira/server/internal/ledger"
+)
+
+func (s *Service) CancelAuthorizedPayments(*gorm.DB, ledger.Account) error { return nil }

@@ -1,0 +1,3 @@
+package support
+
+type Handler struct{ Service *Service }
