@@ -28,6 +28,7 @@ module.exports = defineConfig({
     timezoneId: 'America/Cuiaba',
     viewport: PHONE,
     actionTimeout: 20_000,
+    navigationTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',

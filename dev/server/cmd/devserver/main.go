@@ -107,7 +107,7 @@ func serveRequests(ctx context.Context, config config, routes devroutes.Routes) 
 	if err != nil {
 		return err
 	}
-	routes.RegisterRoutes(router)
+	routes.RegisterRoutes(router.Engine)
 	listener, err := app.Listen(ctx, net.JoinHostPort(config.Host, config.Port))
 	if err != nil {
 		return err

@@ -5,8 +5,8 @@ import (
 	"net/http"
 	"strings"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
 
 	"porteira/server"
 	"porteira/server/internal/api"
@@ -15,12 +15,11 @@ import (
 	"porteira/server/internal/middleware"
 )
 
-// A smaller response fits in one packet anyway.
-const minCompressedBytes = 1024
-
 // Router serves every HTTP route. It must be closed.
 type Router struct {
-	*gin.Engine
+	// Handler is Engine with compression of the responses above 1 KiB.
+	http.Handler
+	Engine      *gin.Engine
 	rateLimiter *middleware.RateLimiter
 }
 
@@ -37,7 +36,6 @@ func (a *App) NewRouter(outerMiddleware ...gin.HandlerFunc) (*Router, error) {
 	engine.Use(
 		middleware.PrepareRequest(a.Clock),
 		middleware.LogRequests(a.Logger),
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes)),
 		middleware.RecoverPanics(),
 	)
 	engine.NoRoute(func(c *gin.Context) { middleware.WriteError(c, apierror.ErrNotFound) })
@@ -60,7 +58,7 @@ func (a *App) NewRouter(outerMiddleware ...gin.HandlerFunc) (*Router, error) {
 		FontDirectory: a.dependencies.FontDirectory,
 	}
 	backOffice.RegisterRoutes(engine)
-	return &Router{Engine: engine, rateLimiter: rateLimiter}, nil
+	return &Router{Handler: gzhttp.GzipHandler(engine), Engine: engine, rateLimiter: rateLimiter}, nil
 }
 
 // Close releases the rate limiter.
