@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"porteira/server/internal/apierror"
 	"porteira/server/internal/database"
 	"porteira/server/internal/pix"
 )
@@ -30,42 +31,23 @@ func StorePixKey(tx *gorm.DB, accountID uuid.UUID, key pix.Key) (PixKey, error) 
 	return pixKey, nil
 }
 
-type keyHolder struct {
-	PixKeyID  uuid.UUID
-	AccountID uuid.UUID
-	LegalName string
-	TaxID     string
-}
-
-// findKeyHolder returns nil for a key that is not held here. It refuses the payer's own key.
-func findKeyHolder(db *gorm.DB, payerAccountID uuid.UUID, key pix.Key) (*keyHolder, error) {
-	var holder keyHolder
-	result := db.Raw(`
-		SELECT pix_keys.id AS pix_key_id, pix_keys.account_id, customers.legal_name, customers.tax_id
-		FROM pix_keys
-		JOIN accounts ON accounts.id = pix_keys.account_id
-		JOIN customers ON customers.id = accounts.customer_id
-		WHERE pix_keys.value = ?`, key.Value).Find(&holder)
-	switch {
-	case result.Error != nil:
-		return nil, fmt.Errorf("find holder of pix key type=%s: %w", key.Type, result.Error)
-	case result.RowsAffected == 0:
-		return nil, nil
-	case holder.AccountID == payerAccountID:
+// findRecipient is findKeyHolder with the payer's own key refused.
+func findRecipient(db *gorm.DB, payerAccountID uuid.UUID, key pix.Key) (*accountHolder, error) {
+	holder, err := findKeyHolder(db, key.Value)
+	if holder != nil && holder.AccountID == payerAccountID {
 		return nil, ErrSelfPayment
-	default:
-		return &holder, nil
 	}
+	return holder, err
 }
 
-// explainKeyError converts an error of pix.ParseKey to a refusal of the request field fieldName.
-func explainKeyError(err error, fieldName string) error {
+// explainKeyError converts an error of pix.ParseKey to a refusal.
+func explainKeyError(err error) *apierror.Error {
 	switch {
 	case errors.Is(err, pix.ErrEmptyKey):
-		return ErrEmptyPixKey.WithField(fieldName)
+		return ErrEmptyPixKey
 	case errors.Is(err, pix.ErrAmbiguousKey):
-		return ErrAmbiguousPixKey.WithField(fieldName)
+		return ErrAmbiguousPixKey
 	default:
-		return ErrInvalidPixKey.WithField(fieldName)
+		return ErrInvalidPixKey
 	}
 }

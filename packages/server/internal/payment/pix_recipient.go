@@ -16,9 +16,9 @@ import (
 func (s *Service) ResolvePix(ctx context.Context, payerAccountID uuid.UUID, input string) (api.PixResolution, error) {
 	key, err := pix.ParseKey(input)
 	if err != nil {
-		return api.PixResolution{}, explainKeyError(err, "pixKeyOrBrCode")
+		return api.PixResolution{}, explainKeyError(err).WithField("pixKeyOrBrCode")
 	}
-	holder, err := findKeyHolder(s.DB.WithContext(ctx), payerAccountID, key)
+	holder, err := findRecipient(s.DB.WithContext(ctx), payerAccountID, key)
 	if err != nil {
 		return api.PixResolution{}, err
 	}

@@ -21,7 +21,7 @@ type pixTransfer struct {
 	// debit is the payer's side.
 	debit ledger.Movement
 	// holder is nil for a key held at another institution.
-	holder *keyHolder
+	holder *accountHolder
 }
 
 // PreviewPixTransfer applies the rules of SendPixTransfer without locking or writing.
@@ -71,9 +71,9 @@ func SendPixTransfer(tx *gorm.DB, payerAccountID uuid.UUID, request api.Transfer
 func resolvePixTransfer(db *gorm.DB, payerAccountID uuid.UUID, request api.TransferRequest) (pixTransfer, error) {
 	key, err := pix.ParseStoredKey(request.PixKey)
 	if err != nil {
-		return pixTransfer{}, explainKeyError(err, "pixKey")
+		return pixTransfer{}, explainKeyError(err).WithField("pixKey")
 	}
-	holder, err := findKeyHolder(db, payerAccountID, key)
+	holder, err := findRecipient(db, payerAccountID, key)
 	if err != nil {
 		return pixTransfer{}, err
 	}
@@ -95,7 +95,7 @@ func resolvePixTransfer(db *gorm.DB, payerAccountID uuid.UUID, request api.Trans
 	}}, nil
 }
 
-func describeRecipient(key pix.Key, holder *keyHolder, typedName string) (recipientID string, recipient ledger.Party) {
+func describeRecipient(key pix.Key, holder *accountHolder, typedName string) (recipientID string, recipient ledger.Party) {
 	if holder != nil {
 		return holder.PixKeyID.String(), ledger.Party{Name: holder.LegalName, TaxID: holder.TaxID, Institution: ledger.InstitutionName}
 	}

@@ -5,6 +5,7 @@ import (
 	"gorm.io/gorm"
 
 	"porteira/server/internal/api"
+	"porteira/server/internal/clearing"
 	"porteira/server/internal/ledger"
 	"porteira/server/internal/locale"
 	"porteira/server/internal/notification"
@@ -12,15 +13,19 @@ import (
 
 // PostIncomingCredit posts money that arrived from another institution, and notifies the customer.
 func PostIncomingCredit(tx *gorm.DB, credit ledger.Movement) (ledger.Transaction, error) {
+	return postCredit(tx, ledger.Clearing, credit)
+}
+
+func postCredit(tx *gorm.DB, source ledger.InternalAccount, credit ledger.Movement) (ledger.Transaction, error) {
 	locked, err := ledger.LockAccounts(tx, credit.AccountID)
 	if err != nil {
 		return ledger.Transaction{}, err
 	}
-	transaction, err := postToClearing(locked, credit)
+	transactions, err := locked.PostEntry(ledger.NewEntry(credit, source))
 	if err != nil {
 		return ledger.Transaction{}, err
 	}
-	return transaction, notifyMoneyReceived(tx, locked.GetAccount(credit.AccountID).CustomerID, transaction)
+	return transactions[0], notifyMoneyReceived(tx, locked, transactions[0])
 }
 
 func postToClearing(locked *ledger.LockedAccounts, movement ledger.Movement) (ledger.Transaction, error) {
@@ -45,16 +50,25 @@ func postBetweenCustomers(tx *gorm.DB, locked *ledger.LockedAccounts, debit ledg
 	if err != nil {
 		return ledger.Transaction{}, err
 	}
-	return transactions[0], notifyMoneyReceived(tx, locked.GetAccount(recipientAccountID).CustomerID, transactions[1])
+	return transactions[0], notifyMoneyReceived(tx, locked, transactions[1])
 }
 
-func notifyMoneyReceived(tx *gorm.DB, customerID uuid.UUID, credit ledger.Transaction) error {
+func buildDetails(payee clearing.Payee) api.TransactionDetails {
+	return api.TransactionDetails{PixKey: payee.PixKey, Txid: payee.Txid, Branch: payee.Branch, AccountNumber: payee.AccountNumber}
+}
+
+func notifyMoneyReceived(tx *gorm.DB, locked *ledger.LockedAccounts, credit ledger.Transaction) error {
+	return notifyCustomer(tx, locked.GetAccount(credit.AccountID).CustomerID, "notification.money_received", credit)
+}
+
+// notifyCustomer links to the receipt of transaction. The message may show its amount and counterparty.
+func notifyCustomer(tx *gorm.DB, customerID uuid.UUID, messageID string, transaction ledger.Transaction) error {
 	return notification.CreateNotifications(tx, notification.Notification{
 		CustomerID: customerID,
 		Category:   api.NotificationCategoryPayments,
-		Message: locale.NewMessage("notification.money_received",
-			locale.NewAmountParam("amount", credit.AmountCents),
-			locale.NewTextParam("payerName", credit.Counterparty.Name)),
-		Link: credit.GetLink(),
+		Message: locale.NewMessage(messageID,
+			locale.NewAmountParam("amount", max(transaction.AmountCents, -transaction.AmountCents)),
+			locale.NewTextParam("counterparty", transaction.Counterparty.Name)),
+		Link: transaction.GetLink(),
 	})
 }

@@ -20,6 +20,16 @@ var (
 	ErrNightLimit            = apierror.Define(http.StatusUnprocessableEntity, "night_limit")
 )
 
+// Refusals of a payee.
+var (
+	ErrPayeeNameRequired    = apierror.Define(http.StatusUnprocessableEntity, "payee_name_required")
+	ErrUnknownBank          = apierror.Define(http.StatusUnprocessableEntity, "unknown_bank_code")
+	ErrInvalidBranch        = apierror.Define(http.StatusUnprocessableEntity, "invalid_branch")
+	ErrInvalidAccountNumber = apierror.Define(http.StatusUnprocessableEntity, "invalid_account_number")
+	ErrPayeeAccountNotFound = apierror.Define(http.StatusUnprocessableEntity, "payee_account_not_found")
+	ErrPayeeKeyMismatch     = apierror.Define(http.StatusUnprocessableEntity, "payee_key_mismatch")
+)
+
 // Service sends and receives payments.
 type Service struct {
 	core.Services

@@ -83,7 +83,8 @@ func ParseKey(input string) (Key, error) {
 func ParseStoredKey(input string) (Key, error) {
 	key, err := ParseKey(input)
 	if errors.Is(err, ErrAmbiguousKey) {
-		return ParseKey(taxid.Format(input))
+		cpf, err := taxid.Parse(input)
+		return Key{KeyTypeTaxID, cpf}, err
 	}
 	return key, err
 }
