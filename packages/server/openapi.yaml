@@ -191,9 +191,13 @@ paths:
       operationId: listTransactions
       summary: List the statement, newest first. A query covers at most 90 days; the default is the last 30.
       parameters:
-        - {name: from, in: query, description: Inclusive., schema: {type: string, format: date}}
-        - {name: to, in: query, description: Inclusive., schema: {type: string, format: date}}
+        - $ref: '#/components/parameters/StatementFrom'
+        - $ref: '#/components/parameters/StatementTo'
         - {name: direction, in: query, schema: {$ref: '#/components/schemas/TransactionDirection'}}
+        - name: search
+          in: query
+          description: An amount, or words of the counterparty, description or kind. Accents and letter case are ignored.
+          schema: {type: string, maxLength: 140}
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
@@ -214,6 +218,48 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Transaction'}
+        default: {$ref: '#/components/responses/Error'}
+  /statement/csv:
+    get:
+      operationId: exportStatementCsv
+      summary: Stream up to 366 days as CSV for Brazilian Excel, oldest first. A failure midway breaks the connection.
+      x-long-running: true
+      parameters:
+        - $ref: '#/components/parameters/StatementFrom'
+        - $ref: '#/components/parameters/StatementTo'
+      responses:
+        '200':
+          description: UTF-8 with a byte order mark, semicolons and decimal commas.
+          content:
+            text/csv:
+              schema: {type: string, format: binary}
+              example: |
+                Data;Hora;Tipo;Nome;CPF ou CNPJ;Descrição;Situação;Valor;Saldo;ID da transação
+                08/01/2027;09:41:07;Pix;Jonas Ribeiro;***.482.117-**;Conserto da cerca;Concluída;-2800,00;181520,55;019b9d7e-52c1-7a40-8f3e-6d1c0b7a94e2
+        default: {$ref: '#/components/responses/Error'}
+  /statement/ofx:
+    get:
+      operationId: exportStatementOfx
+      summary: Stream up to 366 days as OFX, oldest first. A failure midway breaks the connection.
+      x-long-running: true
+      parameters:
+        - $ref: '#/components/parameters/StatementFrom'
+        - $ref: '#/components/parameters/StatementTo'
+      responses:
+        '200':
+          description: OFX 1.0.2 in ASCII. FITID is the transaction ID.
+          content:
+            application/x-ofx:
+              schema: {type: string, format: binary}
+              example: |
+                OFXHEADER:100
+                DATA:OFXSGML
+                VERSION:102
+
+                <OFX><BANKMSGSRSV1><STMTTRNRS><STMTRS><CURDEF>BRL</CURDEF><BANKTRANLIST>
+                <STMTTRN><TRNTYPE>DEBIT</TRNTYPE><DTPOSTED>20270108094107[-3:BRT]</DTPOSTED><TRNAMT>-2800.00</TRNAMT>
+                <FITID>019b9d7e-52c1-7a40-8f3e-6d1c0b7a94e2</FITID><MEMO>Pix - Jonas Ribeiro</MEMO></STMTTRN>
+                </BANKTRANLIST></STMTRS></STMTTRNRS></BANKMSGSRSV1></OFX>
         default: {$ref: '#/components/responses/Error'}
   /pix/resolve:
     post:
@@ -308,6 +354,8 @@ components:
       description: >-
         Unpadded base64url of the JSON `{challengeId, credential}`. Required unless the idempotency key already has a result.
       schema: {type: string, maxLength: 16384}
+    StatementFrom: {name: from, in: query, description: Inclusive., schema: {type: string, format: date}}
+    StatementTo: {name: to, in: query, description: Inclusive., schema: {type: string, format: date}}
   responses:
     Error:
       description: A refusal (4xx) or a failure (5xx).
@@ -511,7 +559,7 @@ components:
         fineCents: {$ref: '#/components/schemas/Cents'}
         interestCents: {$ref: '#/components/schemas/Cents'}
         taxCents: {$ref: '#/components/schemas/Cents'}
-        link: {type: string, description: 'The app path of the quota, order, proposal or hedge.'}
+        link: {type: string, description: 'The app path of the quota, order, proposal, hedge or scheduled wire.'}
     Transaction:
       type: object
       required: [id, accountId, kind, amountCents, counterparty, description, status, idempotencyKey, createdAt, payer, recipient, details]
@@ -551,7 +599,17 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Transaction'}}
         nextCursor: {type: string, nullable: true, x-go-type-skip-optional-pointer: false}
-      example: {items: [*transaction], nextCursor: null}
+        totals: {$ref: '#/components/schemas/StatementTotals'}
+        isAccountEmpty: {type: boolean, description: The account has no transaction in any period.}
+      example: {items: [*transaction], nextCursor: null, totals: {inCents: 0, outCents: 280000}}
+    StatementTotals:
+      type: object
+      description: The whole period in both directions. Present on the first page of a query with no search.
+      x-go-type-skip-optional-pointer: false
+      required: [inCents, outCents]
+      properties:
+        inCents: {$ref: '#/components/schemas/Cents'}
+        outCents: {$ref: '#/components/schemas/Cents'}
     PixKeyType: {type: string, enum: [taxId, phone, email, random]}
     PixRecipient:
       type: object

@@ -5,6 +5,7 @@ import (
 
 	"porteira/server/internal/api"
 	"porteira/server/internal/auth"
+	"porteira/server/internal/csvexport"
 )
 
 // Handler serves statement operations.
@@ -18,4 +19,14 @@ func (h Handler) ListTransactions(ctx context.Context, request api.ListTransacti
 func (h Handler) GetTransaction(ctx context.Context, request api.GetTransactionRequestObject) (api.GetTransactionResponseObject, error) {
 	transaction, err := h.Service.GetTransaction(ctx, auth.GetPrincipal(ctx).AccountID, request.ID)
 	return api.GetTransaction200JSONResponse(transaction), err
+}
+
+func (h Handler) ExportStatementCsv(ctx context.Context, request api.ExportStatementCsvRequestObject) (api.ExportStatementCsvResponseObject, error) {
+	export, err := h.Service.prepareExport(ctx, auth.GetPrincipal(ctx).AccountID, request.Params.From, request.Params.To)
+	return newDownload(ctx, export.getFileName("csv"), csvexport.ContentType, export.writeCSV), err
+}
+
+func (h Handler) ExportStatementOfx(ctx context.Context, request api.ExportStatementOfxRequestObject) (api.ExportStatementOfxResponseObject, error) {
+	export, err := h.Service.prepareExport(ctx, auth.GetPrincipal(ctx).AccountID, request.Params.From, request.Params.To)
+	return newDownload(ctx, export.getFileName("ofx"), ofxContentType, export.writeOFX), err
 }

@@ -16,8 +16,9 @@ var (
 )
 
 const (
-	defaultDayCount  = 30
-	maxQueryDayCount = 90
+	defaultDayCount   = 30
+	maxQueryDayCount  = 90
+	maxExportDayCount = 366
 )
 
 // period is the instants in [start, end).

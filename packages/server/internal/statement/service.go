@@ -1,4 +1,4 @@
-// Package statement reads a customer's transactions.
+// Package statement lists, searches and exports a customer's transactions.
 package statement
 
 import (
@@ -6,12 +6,14 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"porteira/server/internal/api"
 	"porteira/server/internal/calendar"
 	"porteira/server/internal/core"
 	"porteira/server/internal/database"
 	"porteira/server/internal/ledger"
+	"porteira/server/internal/usertext"
 )
 
 // Service reads statements.
@@ -25,15 +27,51 @@ func (s *Service) ListTransactions(ctx context.Context, accountID uuid.UUID, par
 	if err != nil {
 		return api.TransactionPage{}, err
 	}
-	query := s.DB.WithContext(ctx).Where("account_id = ? AND created_at >= ? AND created_at < ?", accountID, period.start, period.end)
+	db, searchText := s.DB.WithContext(ctx), usertext.FoldText(params.Search)
+	query := db.Where("account_id = ? AND created_at >= ?", accountID, period.start)
+	// A cursor replaces the period's end. Given both upper bounds, PostgreSQL starts the index scan
+	// at the period's end and steps over every earlier page.
+	isFirstPage := params.Cursor == ""
+	if isFirstPage {
+		query = query.Where("created_at < ?", period.end)
+	}
 	switch params.Direction {
 	case api.TransactionDirectionIn:
 		query = query.Where("amount_cents > 0")
 	case api.TransactionDirectionOut:
 		query = query.Where("amount_cents < 0")
 	}
+	if searchText != "" {
+		query = query.Where(buildSearchCondition(ctx, searchText))
+	}
 	page, err := database.FindPage[ledger.Transaction](query, params.Cursor)
-	return api.TransactionPage{Items: toResponses(ctx, page.Rows), NextCursor: page.NextCursor}, err
+	if err != nil {
+		return api.TransactionPage{}, err
+	}
+
+	response := api.TransactionPage{Items: toResponses(ctx, page.Rows), NextCursor: page.NextCursor}
+	if isFirstPage && searchText == "" {
+		response.Totals, response.IsAccountEmpty, err = summarizePeriod(db, accountID, period)
+	}
+	return response, err
+}
+
+// summarizePeriod reads only columns of the index transactions_statement.
+func summarizePeriod(db *gorm.DB, accountID uuid.UUID, period period) (totals *api.StatementTotals, isAccountEmpty bool, err error) {
+	var summary struct {
+		api.StatementTotals
+		IsAccountEmpty bool
+	}
+	err = db.Raw(`
+		SELECT coalesce(sum(amount_cents) FILTER (WHERE amount_cents > 0), 0)::bigint AS in_cents,
+			coalesce(-sum(amount_cents) FILTER (WHERE amount_cents < 0), 0)::bigint AS out_cents,
+			(SELECT max(created_at) FROM transactions WHERE account_id = ?) IS NULL AS is_account_empty
+		FROM transactions WHERE account_id = ? AND created_at >= ? AND created_at < ?`,
+		accountID, accountID, period.start, period.end).Find(&summary).Error
+	if err != nil {
+		return nil, false, fmt.Errorf("sum period accountID=%s: %w", accountID, err)
+	}
+	return &summary.StatementTotals, summary.IsAccountEmpty, nil
 }
 
 // ListRecentTransactions returns the account's newest rowCount transactions, however old.

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { buildReceipt } from './buildReceipt';
+import { SourceLink } from './SourceLink';
+import { CacheTimestamp } from '../../components/CacheTimestamp';
 import { QueryFallback } from '../../components/QueryBoundary';
 import { ReceiptLayout } from '../../components/ReceiptLayout';
 import { Screen } from '../../components/Screen';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { getTransaction } from '../../services/api/transactions';
+import { useIsOffline } from '../../stores/connectivityStore';
 
 const STATUS_ICONS = {
   completed: { icon: 'checkmark', iconColor: 'positive' },
@@ -17,6 +20,7 @@ const STATUS_ICONS = {
 export function ReceiptScreen({ route }) {
   const { t } = useTranslation();
   const { transactionId } = route.params;
+  const isOffline = useIsOffline();
   const transactionQuery = useCachedQuery(`transactions/${transactionId}`, () => getTransaction(transactionId));
   const transaction = transactionQuery.data;
 
@@ -27,5 +31,16 @@ export function ReceiptScreen({ route }) {
       </Screen>
     );
   }
-  return <ReceiptLayout document={buildReceipt(transaction)} {...STATUS_ICONS[transaction.status]} />;
+  return (
+    <ReceiptLayout
+      document={buildReceipt(transaction)}
+      {...STATUS_ICONS[transaction.status]}
+      lead={
+        <>
+          {(isOffline || transactionQuery.error) && <CacheTimestamp updatedAt={transactionQuery.updatedAt} />}
+          {transaction.details.link && <SourceLink kind={transaction.kind} link={transaction.details.link} />}
+        </>
+      }
+    />
+  );
 }

@@ -1,3 +1,8 @@
 export function createFakeSharing() {
-  return { sharePdf: jest.fn(async () => {}) };
+  return {
+    shareText: jest.fn(async () => {}),
+    sharePdf: jest.fn(async () => {}),
+    shareTextFile: jest.fn(async () => {}),
+    deleteExpiredFiles: jest.fn(),
+  };
 }

@@ -1,0 +1,106 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { buildListItems } from './buildListItems';
+import { PeriodSummary, PeriodTotalsSkeleton } from './PeriodSummary';
+import { StatementEmptyState } from './StatementEmptyState';
+import { fetchStatementPage, getStatementKey } from './statementQuery';
+import { Button } from '../../components/Button';
+import { ListCardItem } from '../../components/Card';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { QueryFallback, StaleDataNotice } from '../../components/QueryBoundary';
+import { useListBottomPadding, useRefreshControl } from '../../components/Screen';
+import { SectionHeader } from '../../components/Section';
+import { ListSkeleton } from '../../components/Skeleton';
+import { Column } from '../../components/Stack';
+import { TransactionRow } from '../../components/TransactionRow';
+import { spacing } from '../../constants/theme';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { formatDate, formatRelativeDay } from '../../utils/dates';
+
+function renderItem({ item }) {
+  if (item.type === 'day') {
+    return (
+      <View style={styles.dayHeading}>
+        <SectionHeader title={formatRelativeDay(item.date, 'weekday')} />
+      </View>
+    );
+  }
+  return (
+    <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
+      <TransactionRow transaction={item.transaction} timeLabel={formatDate(item.transaction.createdAt, 'time')} />
+    </ListCardItem>
+  );
+}
+
+/** Scrolling loads the next page. The button shows its progress, and resumes after a failure or offline. */
+function NextPageFooter({ query }) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="md" style={styles.footer}>
+      <ErrorNotice error={query.nextPageError} />
+      <Button
+        requiresConnection
+        variant="secondary"
+        label={t('statement.loadMore')}
+        isLoading={query.isLoadingNextPage}
+        onPress={query.loadNextPage}
+      />
+    </Column>
+  );
+}
+
+export function StatementList({ filter, onChoosePeriod }) {
+  const query = usePagedQuery(getStatementKey(filter), (cursor) => fetchStatementPage(filter, cursor));
+  const refreshControl = useRefreshControl(query.refetch);
+  const paddingBottom = useListBottomPadding();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+  const firstPage = query.data;
+
+  const header = (
+    <Column gap="sm">
+      {firstPage && <StaleDataNotice query={query} />}
+      <PeriodSummary period={filter.period} totals={query.items.length > 0 ? firstPage.totals : undefined} />
+    </Column>
+  );
+  const skeleton = (
+    <>
+      {!filter.search && <PeriodTotalsSkeleton />}
+      <ListSkeleton rowCount={5} />
+    </>
+  );
+  const placeholder = firstPage ? (
+    <StatementEmptyState filter={filter} isAccountEmpty={firstPage.isAccountEmpty} onChoosePeriod={onChoosePeriod} />
+  ) : (
+    <QueryFallback query={query} skeleton={skeleton} />
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={buildListItems(query.items)}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      ListHeaderComponent={header}
+      ListEmptyComponent={placeholder}
+      ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : null}
+      refreshControl={refreshControl}
+      onEndReached={query.loadNextPage}
+      onEndReachedThreshold={1.5}
+      // A new transaction must appear at the top, not above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dayHeading: { paddingTop: spacing.lg, paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.lg },
+});
