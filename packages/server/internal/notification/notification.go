@@ -1,7 +1,9 @@
-// Package notification stores the events that the bell on Home lists.
+// Package notification stores the events that the bell on Home lists, and collects the reminders
+// that the phone schedules.
 package notification
 
 import (
+	"context"
 	"fmt"
 	"time"
 
@@ -26,7 +28,26 @@ type Notification struct {
 	ReadAt    *time.Time
 }
 
-// CreateNotifications stores notifications in the database transaction of their event.
+// GetCursor returns the notification's position in a list.
+func (n Notification) GetCursor() database.Cursor {
+	return database.Cursor{CreatedAt: n.CreatedAt, ID: n.ID}
+}
+
+// ToResponse returns the API form, in the language of ctx.
+func (n Notification) ToResponse(ctx context.Context) api.Notification {
+	return api.Notification{
+		ID:        n.ID,
+		Category:  n.Category,
+		Title:     locale.NewMessage(n.Message.ID+".title", n.Message.Params...).Translate(ctx),
+		Body:      locale.NewMessage(n.Message.ID+".body", n.Message.Params...).Translate(ctx),
+		Link:      n.Link,
+		CreatedAt: n.CreatedAt,
+		IsRead:    n.ReadAt != nil,
+	}
+}
+
+// CreateNotifications stores notifications in the database transaction of their event. Every
+// payment calls it, so preferences are applied when reading and cost it no query.
 func CreateNotifications(tx *gorm.DB, notifications ...Notification) error {
 	if len(notifications) == 0 {
 		return nil
@@ -38,19 +59,4 @@ func CreateNotifications(tx *gorm.DB, notifications ...Notification) error {
 		return fmt.Errorf("create notifications messageID=%s: %w", notifications[0].Message.ID, err)
 	}
 	return nil
-}
-
-const maxUnreadCount = 99
-
-// CountUnread counts a customer's unread notifications, up to maxUnreadCount.
-func CountUnread(db *gorm.DB, customerID uuid.UUID) (int, error) {
-	var unreadCount int
-	err := db.Raw(`
-		SELECT count(*) FILTER (WHERE read_at IS NULL) FROM (
-			SELECT read_at FROM notifications WHERE customer_id = ? ORDER BY created_at DESC, id DESC LIMIT ?
-		) AS newest`, customerID, maxUnreadCount).Find(&unreadCount).Error
-	if err != nil {
-		return 0, fmt.Errorf("count unread notifications customerID=%s: %w", customerID, err)
-	}
-	return unreadCount, nil
 }

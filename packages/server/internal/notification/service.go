@@ -1,18 +1,8 @@
 package notification
 
-import (
-	"context"
+import "porteira/server/internal/core"
 
-	"porteira/server/internal/api"
-	"porteira/server/internal/auth"
-	"porteira/server/internal/core"
-)
-
-// ReminderSource is a feature with dates to remind the customer of.
-type ReminderSource interface {
-	ListReminders(ctx context.Context, principal auth.Principal) ([]api.Reminder, error)
-}
-
+// Service reads notifications, preferences and reminders.
 type Service struct {
 	core.Services
 	ReminderSources []ReminderSource
