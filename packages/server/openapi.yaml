@@ -157,6 +157,86 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Home'}
         default: {$ref: '#/components/responses/Error'}
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: List the notifications of the enabled categories, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of notifications.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/NotificationPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      summary: Mark a notification and every older one as read.
+      x-customer-statuses: [active, blocked]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [newestId]
+              properties:
+                newestId: {type: string, format: uuid, description: The newest notification that the customer saw.}
+            example: {newestId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9241}
+      responses:
+        '204': {description: The notifications are read.}
+        default: {$ref: '#/components/responses/Error'}
+  /notification-preferences:
+    get:
+      operationId: listNotificationPreferences
+      summary: List the preference for each category.
+      responses:
+        '200': &notificationPreferencesResponse
+          description: One preference for each category.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/NotificationPreferences'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateNotificationPreference
+      summary: Enable or disable one category. Security notices cannot be disabled.
+      x-customer-statuses: [active, blocked]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [category, isEnabled]
+              properties:
+                category: {$ref: '#/components/schemas/NotificationCategory'}
+                isEnabled: {type: boolean}
+            example: {category: investments, isEnabled: false}
+      responses:
+        '200': *notificationPreferencesResponse
+        default: {$ref: '#/components/responses/Error'}
+  /reminders:
+    get:
+      operationId: listReminders
+      summary: List the next 60 reminders of the enabled categories, earliest first.
+      responses:
+        '200':
+          description: The reminders that replace those scheduled on the phone.
+          content:
+            application/json:
+              schema: {type: array, items: {$ref: '#/components/schemas/Reminder'}}
+              example:
+                - id: instalment-019b9d7e-52c1-7a40-8f3e-6d1c0b7a9243
+                  category: consortium
+                  remindAt: '2027-01-14T12:00:00Z'
+                  title: Instalment due tomorrow
+                  body: An instalment of your cattle consortium is due on 15 Jan 2027.
+                  link: quotas
+        default: {$ref: '#/components/responses/Error'}
   /partners:
     get:
       operationId: listPartners
@@ -186,6 +266,134 @@ paths:
                   region: Mato Grosso
                   websiteUrl: https://tresporteiras.example.com
         default: {$ref: '#/components/responses/Error'}
+  /profile:
+    get:
+      operationId: getProfile
+      summary: Get the customer's personal data, account details and security settings.
+      responses: &profileResponses
+        '200':
+          description: The current profile.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Profile'}
+        default: {$ref: '#/components/responses/Error'}
+  /profile/activity:
+    put:
+      operationId: updateProfileActivity
+      summary: Change the farm activity.
+      parameters: &profileChangeParameters
+        - $ref: '#/components/parameters/IdempotencyKey'
+        - $ref: '#/components/parameters/PasskeyConfirmation'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [activity]
+              properties:
+                activity: {$ref: '#/components/schemas/Activity'}
+            example: {activity: mixed}
+      responses: *profileResponses
+  /profile/phone-change:
+    post:
+      operationId: requestPhoneChange
+      summary: Ask an operator to review a new phone number. It replaces a pending request.
+      parameters: *profileChangeParameters
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [phone]
+              properties:
+                phone: {type: string, maxLength: 40, description: 'A Brazilian mobile number, as typed.'}
+            example: {phone: (65) 99900-0311}
+      responses: *profileResponses
+    delete:
+      operationId: cancelPhoneChange
+      summary: Cancel the pending phone change.
+      parameters: *profileChangeParameters
+      responses: *profileResponses
+  /profile/night-limit-change:
+    post:
+      operationId: requestNightLimitChange
+      summary: Schedule a new night limit for 24 hours from now. It replaces a pending change.
+      parameters: *profileChangeParameters
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [limitCents]
+              properties:
+                limitCents: {$ref: '#/components/schemas/PositiveCents'}
+            example: {limitCents: 500000}
+      responses: *profileResponses
+    delete:
+      operationId: cancelNightLimitChange
+      summary: Cancel a night limit change that has not taken effect.
+      parameters: *profileChangeParameters
+      responses: *profileResponses
+  /profile/passkey-challenges:
+    post:
+      operationId: createProfilePasskeyChallenge
+      summary: Start the creation of another passkey.
+      responses:
+        '200':
+          description: WebAuthn creation options.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Challenge'}
+              example:
+                challengeId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9201
+                options:
+                  challenge: q0dGZ3pXh1m8yYk2nS7bVw4tLr5cEo9uAi6fJx3DPlM
+                  rp: {id: localhost, name: Porteira}
+                  user: {id: UEFTU0tFWVVTRVJIQU5ETEU, name: Marta Albuquerque, displayName: Marta Albuquerque}
+                  pubKeyCredParams: [{type: public-key, alg: -7}]
+                  authenticatorSelection: {residentKey: required, userVerification: required}
+        default: {$ref: '#/components/responses/Error'}
+  /profile/passkeys:
+    post:
+      operationId: addProfilePasskey
+      summary: Register a new passkey. An existing passkey confirms the request.
+      parameters: *profileChangeParameters
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [challengeId, credential, name]
+              properties:
+                challengeId: {type: string, format: uuid}
+                credential: {$ref: '#/components/schemas/WebAuthnJson'}
+                name: {type: string, maxLength: 80}
+            example: {challengeId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9201, credential: {}, name: Tablet do escritório}
+      responses: *profileResponses
+  /profile/passkeys/{id}:
+    delete:
+      operationId: removeProfilePasskey
+      summary: Remove a passkey and end its sessions. The last passkey cannot be removed.
+      parameters: &profileRemovalParameters
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/IdempotencyKey'
+        - $ref: '#/components/parameters/PasskeyConfirmation'
+      responses: *profileResponses
+  /profile/devices/{id}:
+    delete:
+      operationId: signOutDevice
+      summary: End the session of a device.
+      x-customer-statuses: [active, blocked]
+      parameters: *profileRemovalParameters
+      responses: *profileResponses
   /transactions:
     get:
       operationId: listTransactions
@@ -524,6 +732,51 @@ components:
         title: {type: string}
         body: {type: string}
         link: {type: string}
+    Notification:
+      type: object
+      required: [id, category, title, body, link, createdAt, isRead]
+      properties:
+        id: {type: string, format: uuid}
+        category: {$ref: '#/components/schemas/NotificationCategory'}
+        title: {type: string}
+        body: {type: string}
+        link: {type: string, description: The app path of the subject. Empty when it has no screen.}
+        createdAt: {type: string, format: date-time}
+        isRead: {type: boolean}
+    NotificationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Notification'}}
+        nextCursor: {type: string, nullable: true, x-go-type-skip-optional-pointer: false}
+      example:
+        items:
+          - id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9241
+            category: security
+            title: New passkey
+            body: The passkey “Tablet do escritório” was added. If it was not you, remove it and contact support.
+            link: profile/passkeys
+            createdAt: '2027-01-07T18:20:00Z'
+            isRead: false
+        nextCursor: null
+    NotificationPreference:
+      type: object
+      required: [category, isEnabled, isMandatory]
+      properties:
+        category: {$ref: '#/components/schemas/NotificationCategory'}
+        isEnabled: {type: boolean}
+        isMandatory: {type: boolean, description: The category cannot be disabled.}
+    NotificationPreferences:
+      type: array
+      items: {$ref: '#/components/schemas/NotificationPreference'}
+      example:
+        - {category: security, isEnabled: true, isMandatory: true}
+        - {category: payments, isEnabled: true, isMandatory: false}
+        - {category: consortium, isEnabled: true, isMandatory: false}
+        - {category: investments, isEnabled: false, isMandatory: false}
+        - {category: insurance, isEnabled: true, isMandatory: false}
+        - {category: hedge, isEnabled: true, isMandatory: false}
+        - {category: support, isEnabled: true, isMandatory: false}
     PartnerKind: {type: string, enum: [auction_house, association]}
     Partner:
       type: object
@@ -534,6 +787,94 @@ components:
         name: {type: string}
         region: {type: string, description: The name of the state that the partner serves.}
         websiteUrl: {type: string, pattern: '^https://'}
+    PhoneChangeStatus: {type: string, enum: [pending, approved, rejected, cancelled]}
+    PhoneChange:
+      type: object
+      description: The customer's latest request for a new phone number.
+      required: [phone, status, createdAt]
+      properties:
+        phone: {type: string}
+        status: {$ref: '#/components/schemas/PhoneChangeStatus'}
+        rejectionReason: {type: string}
+        createdAt: {type: string, format: date-time}
+    NightLimitChange:
+      type: object
+      description: A change that has not taken effect.
+      required: [limitCents, effectiveAt]
+      properties:
+        limitCents: {$ref: '#/components/schemas/Cents'}
+        effectiveAt: {type: string, format: date-time}
+    ProfilePasskey:
+      type: object
+      required: [id, name, createdAt, isCurrent, isRemovable]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string, description: Empty when the device reported no name.}
+        createdAt: {type: string, format: date-time}
+        isCurrent: {type: boolean, description: It signed the caller's session in.}
+        isRemovable: {type: boolean}
+    SignedInDevice:
+      type: object
+      required: [id, name, passkeyName, signedInAt, lastActiveAt, isCurrent]
+      properties:
+        id: {type: string, format: uuid, description: The ID of the session.}
+        name: {type: string, description: Empty when the device reported no name.}
+        passkeyName: {type: string}
+        signedInAt: {type: string, format: date-time}
+        lastActiveAt: {type: string, format: date-time}
+        isCurrent: {type: boolean}
+    Profile:
+      type: object
+      required: [legalName, taxId, kind, birthDate, phone, activity, createdAt, institution, branch, accountNumber, nightLimitCents, passkeys, devices]
+      properties:
+        legalName: {type: string}
+        taxId: {type: string}
+        kind: {$ref: '#/components/schemas/CustomerKind'}
+        birthDate: {type: string, format: date, description: A company's founding date.}
+        phone: {type: string}
+        phoneChange: {$ref: '#/components/schemas/PhoneChange'}
+        activity: {$ref: '#/components/schemas/Activity'}
+        investorProfile: {$ref: '#/components/schemas/InvestorProfile'}
+        createdAt: {type: string, format: date-time}
+        institution: {type: string}
+        branch: {type: string}
+        accountNumber: {type: string}
+        nightLimitCents: {$ref: '#/components/schemas/Cents'}
+        nightLimitChange: {$ref: '#/components/schemas/NightLimitChange'}
+        passkeys: {type: array, items: {$ref: '#/components/schemas/ProfilePasskey'}}
+        devices: {type: array, items: {$ref: '#/components/schemas/SignedInDevice'}}
+      example:
+        legalName: Marta Albuquerque
+        taxId: '12345678909'
+        kind: individual
+        birthDate: '1978-05-14'
+        phone: '+5566999000187'
+        activity: mixed
+        investorProfile: moderate
+        createdAt: '2025-12-04T11:00:00Z'
+        institution: Porteira
+        branch: '0001'
+        accountNumber: 100001-2
+        nightLimitCents: 100000
+        nightLimitChange: {limitCents: 500000, effectiveAt: '2027-01-09T12:30:00Z'}
+        passkeys:
+          - id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9202
+            name: Moto G
+            createdAt: '2025-12-04T11:00:00Z'
+            isCurrent: true
+            isRemovable: true
+          - id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9203
+            name: Tablet do escritório
+            createdAt: '2027-01-07T18:20:00Z'
+            isCurrent: false
+            isRemovable: true
+        devices:
+          - id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9204
+            name: Moto G
+            passkeyName: Moto G
+            signedInAt: '2027-01-08T11:05:00Z'
+            lastActiveAt: '2027-01-08T12:58:00Z'
+            isCurrent: true
     TransactionDirection: {type: string, enum: [in, out]}
     TransactionKind:
       type: string
