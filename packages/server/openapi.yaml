@@ -394,6 +394,157 @@ paths:
       x-customer-statuses: [active, blocked]
       parameters: *profileRemovalParameters
       responses: *profileResponses
+  /receiving:
+    get:
+      operationId: getReceivingOverview
+      summary: Get the Pix keys, the latest charges and the account details for wires.
+      responses:
+        '200':
+          description: Everything on the Receive screen.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ReceivingOverview'}
+        default: {$ref: '#/components/responses/Error'}
+  /pix/keys:
+    post:
+      operationId: createPixKey
+      summary: Register the customer's tax ID or phone number, a verified e-mail address, or a random key.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+        - $ref: '#/components/parameters/PasskeyConfirmation'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PixKeyRequest'}
+      responses:
+        '201':
+          description: The new key.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PixKey'}
+        default: {$ref: '#/components/responses/Error'}
+  /pix/keys/{id}:
+    delete:
+      operationId: deletePixKey
+      summary: Delete a key, which cancels its open charges.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/IdempotencyKey'
+        - $ref: '#/components/parameters/PasskeyConfirmation'
+      responses:
+        '200':
+          description: The deleted key.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PixKey'}
+        default: {$ref: '#/components/responses/Error'}
+  /pix/email-codes:
+    post:
+      operationId: sendPixEmailCode
+      summary: Send the 6-digit code that proves an e-mail address. It lasts 10 minutes.
+      x-rate-limit: strict
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [email]
+              properties:
+                email: {type: string, maxLength: 200}
+            example: {email: marta@fazenda.example}
+      responses:
+        '201':
+          description: The pending verification.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PixEmailCode'}
+        default: {$ref: '#/components/responses/Error'}
+  /pix/email-codes/{id}/verify:
+    post:
+      operationId: verifyPixEmailCode
+      summary: Check a code as typed. A code allows 5 attempts.
+      x-rate-limit: strict
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [code]
+              properties:
+                code: {type: string, maxLength: 20}
+            example: {code: '482913'}
+      responses:
+        '200':
+          description: The address is verified until the code expires.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PixEmailCode'}
+        default: {$ref: '#/components/responses/Error'}
+  /pix/charges:
+    get:
+      operationId: listPixCharges
+      summary: List the customer's charges, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of charges.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PixChargePage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createPixCharge
+      summary: Create a BR Code that can be paid once, for a set amount.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PixChargeRequest'}
+      responses:
+        '201':
+          description: The open charge.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PixCharge'}
+        default: {$ref: '#/components/responses/Error'}
+  /pix/charges/{id}:
+    get:
+      operationId: getPixCharge
+      summary: Get a charge and its payment.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The charge.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PixCharge'}
+        default: {$ref: '#/components/responses/Error'}
+  /pix/charges/{id}/cancel:
+    post:
+      operationId: cancelPixCharge
+      summary: Cancel an unpaid charge. Repeating the call changes nothing.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The cancelled charge.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PixCharge'}
+        default: {$ref: '#/components/responses/Error'}
   /transactions:
     get:
       operationId: listTransactions
@@ -472,7 +623,7 @@ paths:
   /pix/resolve:
     post:
       operationId: resolvePix
-      summary: Normalize a Pix key as typed, and look up its holder.
+      summary: Read a Pix key or a static BR Code as typed, and look up the holder of the key.
       x-rate-limit: strict
       requestBody:
         required: true
@@ -524,7 +675,8 @@ paths:
   /transfers:
     post:
       operationId: createTransfer
-      summary: Send a transfer. Refusals include `night_limit` and `insufficient_balance`.
+      summary: Send a Pix or a wire. Refusals include `night_limit` and `insufficient_balance`.
+      description: Outside the wire window, a wire is debited now and stays `pending` until its `executeAt`.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
         - $ref: '#/components/parameters/PasskeyConfirmation'
@@ -539,6 +691,64 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Transaction'}
+        default: {$ref: '#/components/responses/Error'}
+  /wires:
+    get:
+      operationId: getWireOverview
+      summary: Get the scheduled wires, the recent wire recipients and the state of the wire window.
+      responses:
+        '200':
+          description: The overview.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WireOverview'}
+        default: {$ref: '#/components/responses/Error'}
+  /wires/resolve:
+    post:
+      operationId: resolveWireAccount
+      summary: Validate a bank account as typed. An account here must belong to the tax ID.
+      x-rate-limit: strict
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/WireAccount'}
+      responses:
+        '200':
+          description: The normalized account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WireRecipient'}
+        default: {$ref: '#/components/responses/Error'}
+  /wires/{id}/cancel:
+    post:
+      operationId: cancelWire
+      summary: Cancel a scheduled wire, by its transaction ID, and refund it.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/IdempotencyKey'
+        - $ref: '#/components/parameters/PasskeyConfirmation'
+      responses:
+        '200':
+          description: The refund.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Transaction'}
+              example:
+                id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9312
+                accountId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9403
+                kind: ted_out
+                amountCents: 930000
+                counterparty: Sementes Horizonte
+                description: Scheduled wire cancelled
+                status: completed
+                idempotencyKey: 7c9e6679-7425-40de-944b-e07fc1f90312
+                createdAt: '2027-01-08T21:20:00Z'
+                completedAt: '2027-01-08T21:20:00Z'
+                reversedTransactionId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9311
+                payer: &wireSupplier {name: Sementes Horizonte, taxId: 12.345.678/0001-95, institution: Banco do Brasil S.A.}
+                recipient: &wireCustomer {name: Marta Albuquerque, taxId: '***.456.789-**', institution: Porteira}
+                details: {branch: '1492', accountNumber: 20871-4}
         default: {$ref: '#/components/responses/Error'}
 components:
   securitySchemes:
@@ -875,6 +1085,99 @@ components:
             signedInAt: '2027-01-08T11:05:00Z'
             lastActiveAt: '2027-01-08T12:58:00Z'
             isCurrent: true
+    PixKey:
+      type: object
+      required: [id, accountId, type, value]
+      properties:
+        id: {type: string, format: uuid}
+        accountId: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/PixKeyType'}
+        value: {type: string, description: The stored form.}
+      example: &pixKey
+        id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9321
+        accountId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9403
+        type: taxId
+        value: '12345678909'
+    PixKeyRequest:
+      type: object
+      additionalProperties: false
+      required: [type]
+      properties:
+        type: {$ref: '#/components/schemas/PixKeyType'}
+        emailCodeId: {type: string, format: uuid, description: A verified code. Required for `email`.}
+      example: {type: random}
+    PixKeyOption:
+      type: object
+      description: Whether the customer can add a key of one type.
+      required: [type]
+      properties:
+        type: {$ref: '#/components/schemas/PixKeyType'}
+        value: {type: string, description: "The customer's tax ID or phone number, in the stored form."}
+        unavailableReason: {type: string, description: Absent when the key can be added.}
+    PixEmailCode:
+      type: object
+      required: [id, email, expiresAt]
+      properties:
+        id: {type: string, format: uuid}
+        email: {type: string}
+        expiresAt: {type: string, format: date-time}
+      example: {id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9322, email: marta@fazenda.example, expiresAt: '2027-01-08T13:10:00Z'}
+    PixChargeRequest:
+      type: object
+      additionalProperties: false
+      required: [pixKeyId, amountCents]
+      properties:
+        pixKeyId: {type: string, format: uuid}
+        amountCents: {$ref: '#/components/schemas/PositiveCents'}
+        description: {type: string, maxLength: 140, description: The BR Code holds as much of it as fits.}
+      example: {pixKeyId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9321, amountCents: 450000, description: Aluguel do pasto}
+    PixChargeStatus: {type: string, enum: [open, paid, cancelled]}
+    PixCharge:
+      type: object
+      required: [id, status, amountCents, description, pixKey, txid, brCode, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        status: {$ref: '#/components/schemas/PixChargeStatus'}
+        amountCents: {$ref: '#/components/schemas/Cents'}
+        description: {type: string}
+        pixKey: {type: string}
+        txid: {type: string}
+        brCode: {type: string}
+        createdAt: {type: string, format: date-time}
+        transaction: {$ref: '#/components/schemas/Transaction'}
+      example: &pixCharge
+        id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9323
+        status: open
+        amountCents: 450000
+        description: Aluguel do pasto
+        pixKey: '12345678909'
+        txid: K7Q2MZ4XW6TB3HDN
+        brCode: 00020126530014br.gov.bcb.pix0111123456789090216Aluguel do pasto52040000530398654074500.005802BR5917Marta Albuquerque6006BRASIL62200516K7Q2MZ4XW6TB3HDN6304B602
+        createdAt: '2027-01-08T12:10:00Z'
+    PixChargePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/PixCharge'}}
+        nextCursor: {type: string, nullable: true, x-go-type-skip-optional-pointer: false}
+      example: {items: [*pixCharge], nextCursor: null}
+    ReceivingOverview:
+      type: object
+      required: [keys, keyOptions, recentCharges, wireAccount]
+      properties:
+        keys: {type: array, items: {$ref: '#/components/schemas/PixKey'}}
+        keyOptions: {type: array, items: {$ref: '#/components/schemas/PixKeyOption'}}
+        recentCharges: {type: array, items: {$ref: '#/components/schemas/PixCharge'}}
+        wireAccount: {$ref: '#/components/schemas/WireAccount'}
+      example:
+        keys: [*pixKey]
+        keyOptions:
+          - {type: taxId, value: '12345678909', unavailableReason: You already have this key.}
+          - {type: phone, value: '+5566999000187'}
+          - {type: email}
+          - {type: random}
+        recentCharges: [*pixCharge]
+        wireAccount: {name: Marta Albuquerque, taxId: 123.456.789-09, bankCode: '999', branch: '0001', accountNumber: 100001-2}
     TransactionDirection: {type: string, enum: [in, out]}
     TransactionKind:
       type: string
@@ -969,8 +1272,16 @@ components:
       properties:
         keyType: {$ref: '#/components/schemas/PixKeyType'}
         pixKey: {type: string, description: The stored form.}
-        amountCents: {type: integer, format: int64, nullable: true, x-go-type-skip-optional-pointer: false}
+        amountCents:
+          type: integer
+          format: int64
+          nullable: true
+          description: The amount that a BR Code sets.
+          x-go-type-skip-optional-pointer: false
         recipient: {$ref: '#/components/schemas/PixRecipient'}
+        recipientName: {type: string, description: 'The unverified name in a BR Code, when `recipient` is null.'}
+        txid: {type: string, description: The charge identifier in a BR Code.}
+        description: {type: string, description: The message in a BR Code.}
       example:
         keyType: phone
         pixKey: '+5566999000142'
@@ -991,24 +1302,77 @@ components:
       additionalProperties: false
       required: [type, amountCents]
       properties:
-        type: {type: string, enum: [pix]}
+        type: {type: string, enum: [pix, ted]}
         amountCents: {$ref: '#/components/schemas/PositiveCents'}
         description: {type: string, maxLength: 140}
         pixKey:
           type: string
           maxLength: 200
-          description: Eleven bare digits that form a valid CPF are that CPF, as in the stored form.
+          description: Required for `pix`. Eleven bare digits that form a valid CPF are that CPF, as in the stored form.
         txid: {type: string, maxLength: 99}
         recipientName: {type: string, maxLength: 140, description: Required for a key held elsewhere.}
         expectedRecipientId:
           type: string
           maxLength: 36
           description: The `recipient.id` that the payer reviewed, or `external`. A mismatch is refused.
+        wireAccount: {$ref: '#/components/schemas/WireAccount'}
       example: {type: pix, pixKey: '+5566999000142', amountCents: 280000, description: Conserto da cerca}
     TransferPreview:
       type: object
       required: [balanceAfterCents, isFirstPayment]
       properties:
         balanceAfterCents: {$ref: '#/components/schemas/Cents'}
-        isFirstPayment: {type: boolean, description: The customer has never paid this recipient.}
+        isFirstPayment: {type: boolean, description: The customer has never paid this recipient. False with a txid.}
+        executeAt: {type: string, format: date-time, description: Present when a wire would be scheduled.}
       example: {balanceAfterCents: 18152055, isFirstPayment: true}
+    WireAccount:
+      type: object
+      description: A bank account and its holder. Required for a transfer of type `ted`.
+      additionalProperties: false
+      required: [name, taxId, bankCode, branch, accountNumber]
+      properties:
+        name: {type: string, maxLength: 140}
+        taxId: {type: string, maxLength: 40}
+        bankCode: {type: string, maxLength: 3, description: The COMPE code; 999 is Porteira.}
+        branch: {type: string, maxLength: 10}
+        accountNumber: {type: string, maxLength: 30, description: Ends with the check digit.}
+      example: &wireAccount
+        name: Sementes Horizonte
+        taxId: 12.345.678/0001-95
+        bankCode: '001'
+        branch: '1492'
+        accountNumber: 20871-4
+    WireRecipient:
+      type: object
+      required: [account, institution, isVerified]
+      properties:
+        account: {$ref: '#/components/schemas/WireAccount'}
+        institution: {type: string}
+        isVerified: {type: boolean, description: "The account is here, and the name is its holder's."}
+      example: &wireRecipient {account: *wireAccount, institution: Banco do Brasil S.A., isVerified: false}
+    WireOverview:
+      type: object
+      required: [scheduledWires, recentRecipients]
+      properties:
+        scheduledWires:
+          type: array
+          description: In execution order.
+          items: {$ref: '#/components/schemas/Transaction'}
+        recentRecipients: {type: array, items: {$ref: '#/components/schemas/WireRecipient'}}
+        nextWindowAt: {type: string, format: date-time, description: Absent while the window is open.}
+      example:
+        scheduledWires:
+          - id: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9311
+            accountId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9403
+            kind: ted_out
+            amountCents: -930000
+            counterparty: Sementes Horizonte
+            description: Semente de braquiária
+            status: pending
+            idempotencyKey: 7c9e6679-7425-40de-944b-e07fc1f90311
+            createdAt: '2027-01-08T21:05:00Z'
+            executeAt: '2027-01-11T09:30:00Z'
+            payer: *wireCustomer
+            recipient: *wireSupplier
+            details: {branch: '1492', accountNumber: 20871-4}
+        recentRecipients: [*wireRecipient]

@@ -2,7 +2,7 @@ paths:
   /pix/resolve:
     post:
       operationId: resolvePix
-      summary: Normalize a Pix key as typed, and look up its holder.
+      summary: Read a Pix key or a static BR Code as typed, and look up the holder of the key.
       x-rate-limit: strict
       requestBody:
         required: true
@@ -54,7 +54,8 @@ paths:
   /transfers:
     post:
       operationId: createTransfer
-      summary: Send a transfer. Refusals include `night_limit` and `insufficient_balance`.
+      summary: Send a Pix or a wire. Refusals include `night_limit` and `insufficient_balance`.
+      description: Outside the wire window, a wire is debited now and stays `pending` until its `executeAt`.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
         - $ref: '#/components/parameters/PasskeyConfirmation'
@@ -90,8 +91,16 @@ components:
       properties:
         keyType: { $ref: '#/components/schemas/PixKeyType' }
         pixKey: { type: string, description: The stored form. }
-        amountCents: { type: integer, format: int64, nullable: true, x-go-type-skip-optional-pointer: false }
+        amountCents:
+          type: integer
+          format: int64
+          nullable: true
+          description: The amount that a BR Code sets.
+          x-go-type-skip-optional-pointer: false
         recipient: { $ref: '#/components/schemas/PixRecipient' }
+        recipientName: { type: string, description: 'The unverified name in a BR Code, when `recipient` is null.' }
+        txid: { type: string, description: The charge identifier in a BR Code. }
+        description: { type: string, description: The message in a BR Code. }
       example:
         keyType: phone
         pixKey: '+5566999000142'
@@ -112,24 +121,26 @@ components:
       additionalProperties: false
       required: [type, amountCents]
       properties:
-        type: { type: string, enum: [pix] }
+        type: { type: string, enum: [pix, ted] }
         amountCents: { $ref: '#/components/schemas/PositiveCents' }
         description: { type: string, maxLength: 140 }
         pixKey:
           type: string
           maxLength: 200
-          description: Eleven bare digits that form a valid CPF are that CPF, as in the stored form.
+          description: Required for `pix`. Eleven bare digits that form a valid CPF are that CPF, as in the stored form.
         txid: { type: string, maxLength: 99 }
         recipientName: { type: string, maxLength: 140, description: Required for a key held elsewhere. }
         expectedRecipientId:
           type: string
           maxLength: 36
           description: The `recipient.id` that the payer reviewed, or `external`. A mismatch is refused.
+        wireAccount: { $ref: '#/components/schemas/WireAccount' }
       example: { type: pix, pixKey: '+5566999000142', amountCents: 280000, description: Conserto da cerca }
     TransferPreview:
       type: object
       required: [balanceAfterCents, isFirstPayment]
       properties:
         balanceAfterCents: { $ref: '#/components/schemas/Cents' }
-        isFirstPayment: { type: boolean, description: The customer has never paid this recipient. }
+        isFirstPayment: { type: boolean, description: The customer has never paid this recipient. False with a txid. }
+        executeAt: { type: string, format: date-time, description: Present when a wire would be scheduled. }
       example: { balanceAfterCents: 18152055, isFirstPayment: true }

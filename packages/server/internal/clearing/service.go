@@ -2,9 +2,20 @@
 package clearing
 
 import (
+	"net/http"
+
 	"gorm.io/gorm"
 
+	"porteira/server/internal/apierror"
 	"porteira/server/internal/core"
+)
+
+// Refusals of an operator's action.
+var (
+	ErrNoWaitingItems     = apierror.Define(http.StatusConflict, "no_waiting_clearing_items")
+	ErrItemNotBatched     = apierror.Define(http.StatusConflict, "clearing_item_not_batched")
+	ErrReturnExists       = apierror.Define(http.StatusConflict, "clearing_return_exists")
+	ErrApprovalNotPending = apierror.Define(http.StatusConflict, "clearing_approval_not_pending")
 )
 
 // ReturnHandler undoes the payment behind a returned item: it moves the amount out of

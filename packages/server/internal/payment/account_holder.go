@@ -26,12 +26,10 @@ func findKeyHolder(db *gorm.DB, pixKey string) (*accountHolder, error) {
 		WHERE pix_keys.value = ?`, pixKey))
 }
 
-// findAccountHolder returns nil when no account here has the number.
-func findAccountHolder(db *gorm.DB, accountNumber string) (*accountHolder, error) {
-	return findHolder(db.Raw(`
-		SELECT accounts.id AS account_id, customers.legal_name, customers.tax_id
-		FROM accounts JOIN customers ON customers.id = accounts.customer_id
-		WHERE accounts.number = ?`, accountNumber))
+// findAccountHolder returns nil when filter, a condition on accounts and customers, matches no row.
+func findAccountHolder(filter *gorm.DB) (*accountHolder, error) {
+	return findHolder(filter.Table("accounts").Joins("JOIN customers ON customers.id = accounts.customer_id").
+		Select("accounts.id AS account_id, customers.legal_name, customers.tax_id"))
 }
 
 func findHolder(query *gorm.DB) (*accountHolder, error) {

@@ -76,7 +76,7 @@ func findPayeeHolder(db *gorm.DB, payee clearing.Payee) (*accountHolder, error) 
 	case payee.PixKey != "":
 		return findKeyHolder(db, payee.PixKey)
 	case payee.BankCode == OwnBankCode && payee.Branch == ledger.Branch:
-		return findAccountHolder(db, payee.AccountNumber)
+		return findAccountHolder(db.Where("accounts.number = ?", payee.AccountNumber))
 	default:
 		return nil, nil
 	}
@@ -135,7 +135,7 @@ func parsePayeeKey(input, payeeTaxID string) (string, error) {
 		}
 	}
 	if err != nil {
-		return "", explainKeyError(err)
+		return "", explainPixError(err)
 	}
 	if key.Type == pix.KeyTypeTaxID && key.Value != payeeTaxID {
 		return "", ErrPayeeKeyMismatch
@@ -144,11 +144,15 @@ func parsePayeeKey(input, payeeTaxID string) (string, error) {
 }
 
 func parseBankCode(input string) (string, error) {
-	bankCode := fmt.Sprintf("%03s", usertext.CleanCode(input))
+	bankCode := padBankCode(input)
 	if _, isFound := FindBankName(bankCode); !isFound {
 		return "", ErrUnknownBank
 	}
 	return bankCode, nil
+}
+
+func padBankCode(input string) string {
+	return fmt.Sprintf("%03s", usertext.CleanCode(input))
 }
 
 // parseBranch returns four digits. A wire does not carry the branch's check digit.

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"porteira/server/internal/api"
+	"porteira/server/internal/clearing"
 	"porteira/server/internal/ledger"
 	"porteira/server/internal/pix"
 	"porteira/server/internal/usertext"
@@ -20,8 +21,11 @@ const externalRecipientID = "external"
 type pixTransfer struct {
 	// debit is the payer's side.
 	debit ledger.Movement
+	payee clearing.Payee
 	// holder is nil for a key held at another institution.
 	holder *accountHolder
+	// charge is nil unless the transfer pays a customer's charge.
+	charge *Charge
 }
 
 // PreviewPixTransfer applies the rules of SendPixTransfer without locking or writing.
@@ -41,8 +45,12 @@ func (s *Service) PreviewPixTransfer(ctx context.Context, payerAccountID uuid.UU
 	if err := ledger.CheckDebit(db, payer, request.AmountCents, now); err != nil {
 		return api.TransferPreview{}, err
 	}
-	wasPaidBefore, err := hasPaidPixKey(db, payerAccountID, transfer.debit.Details.PixKey)
-	return api.TransferPreview{BalanceAfterCents: payer.BalanceCents - request.AmountCents, IsFirstPayment: !wasPaidBefore}, err
+	wasPaidBefore, err := hasPaidPixKey(db, payerAccountID, transfer.payee.PixKey)
+	return api.TransferPreview{
+		BalanceAfterCents: payer.BalanceCents - request.AmountCents,
+		// A payment with a txid does not record its key, so earlier ones cannot be found.
+		IsFirstPayment: !wasPaidBefore && transfer.payee.Txid == "",
+	}, err
 }
 
 // SendPixTransfer posts an instant transfer and returns the payer's transaction.
@@ -63,17 +71,22 @@ func SendPixTransfer(tx *gorm.DB, payerAccountID uuid.UUID, request api.Transfer
 		return ledger.Transaction{}, err
 	}
 	if transfer.holder == nil {
-		return postToClearing(locked, transfer.debit)
+		return postToClearing(tx, locked, transfer.debit, transfer.payee)
 	}
-	return postBetweenCustomers(tx, locked, transfer.debit, transfer.holder.AccountID, api.TransactionKindPixIn)
+	sent, received, err := postBetweenCustomers(tx, locked, transfer.debit, transfer.holder.AccountID)
+	if err != nil || transfer.charge == nil {
+		return sent, err
+	}
+	return sent, markChargePaid(tx, transfer.charge, received)
 }
 
 func resolvePixTransfer(db *gorm.DB, payerAccountID uuid.UUID, request api.TransferRequest) (pixTransfer, error) {
 	key, err := pix.ParseStoredKey(request.PixKey)
 	if err != nil {
-		return pixTransfer{}, explainKeyError(err).WithField("pixKey")
+		return pixTransfer{}, explainPixError(err).WithField("pixKey")
 	}
-	holder, err := findRecipient(db, payerAccountID, key)
+	code := pix.BRCode{Key: key, AmountCents: request.AmountCents, Txid: usertext.Clean(request.Txid)}
+	holder, charge, err := findRecipient(db, payerAccountID, code)
 	if err != nil {
 		return pixTransfer{}, err
 	}
@@ -84,14 +97,15 @@ func resolvePixTransfer(db *gorm.DB, payerAccountID uuid.UUID, request api.Trans
 	if recipient.Name == "" {
 		return pixTransfer{}, ErrRecipientNameRequired.WithField("recipientName")
 	}
-	return pixTransfer{holder: holder, debit: ledger.Movement{
+	payee := clearing.Payee{Name: recipient.Name, TaxID: recipient.TaxID, PixKey: key.Value, Txid: code.Txid}
+	return pixTransfer{payee: payee, holder: holder, charge: charge, debit: ledger.Movement{
 		AccountID:                payerAccountID,
 		Kind:                     api.TransactionKindPixOut,
 		AmountCents:              -request.AmountCents,
 		Counterparty:             recipient,
-		IsCounterpartyTaxIDTyped: key.Type == pix.KeyTypeTaxID,
+		IsCounterpartyTaxIDTyped: key.Type == pix.KeyTypeTaxID && code.Txid == "",
 		Description:              usertext.CleanLine(request.Description),
-		Details:                  api.TransactionDetails{PixKey: key.Value, Txid: request.Txid},
+		Details:                  buildDetails(payee),
 	}}, nil
 }
 

@@ -11,6 +11,11 @@ import (
 	"porteira/server/internal/notification"
 )
 
+var creditKindsByDebitKind = map[api.TransactionKind]api.TransactionKind{
+	api.TransactionKindPixOut: api.TransactionKindPixIn,
+	api.TransactionKindTedOut: api.TransactionKindTedIn,
+}
+
 // PostIncomingCredit posts money that arrived from another institution, and notifies the customer.
 func PostIncomingCredit(tx *gorm.DB, credit ledger.Movement) (ledger.Transaction, error) {
 	return postCredit(tx, ledger.Clearing, credit)
@@ -28,19 +33,33 @@ func postCredit(tx *gorm.DB, source ledger.InternalAccount, credit ledger.Moveme
 	return transactions[0], notifyMoneyReceived(tx, locked, transactions[0])
 }
 
-func postToClearing(locked *ledger.LockedAccounts, movement ledger.Movement) (ledger.Transaction, error) {
-	transactions, err := locked.PostEntry(ledger.NewEntry(movement, ledger.Clearing))
+// postToClearing posts debit and, unless it is scheduled, queues it for the settlement bank.
+func postToClearing(tx *gorm.DB, locked *ledger.LockedAccounts, debit ledger.Movement, payee clearing.Payee) (ledger.Transaction, error) {
+	transactions, err := locked.PostEntry(ledger.NewEntry(debit, ledger.Clearing))
 	if err != nil {
 		return ledger.Transaction{}, err
 	}
-	return transactions[0], nil
+	if transactions[0].Status == api.TransactionStatusPending {
+		return transactions[0], nil
+	}
+	return transactions[0], addClearingItem(tx, transactions[0], payee)
 }
 
-// postBetweenCustomers posts debit and its matching credit, and returns the payer's transaction.
-func postBetweenCustomers(tx *gorm.DB, locked *ledger.LockedAccounts, debit ledger.Movement, recipientAccountID uuid.UUID, creditKind api.TransactionKind) (ledger.Transaction, error) {
+func addClearingItem(tx *gorm.DB, debit ledger.Transaction, payee clearing.Payee) error {
+	return clearing.AddItem(tx, clearing.Item{
+		SourceKind:  clearing.SourceKindTransfer,
+		SourceID:    debit.ID,
+		AmountCents: -debit.AmountCents,
+		Payee:       payee,
+		Description: debit.Description,
+	})
+}
+
+// postBetweenCustomers posts debit and its matching credit in one entry.
+func postBetweenCustomers(tx *gorm.DB, locked *ledger.LockedAccounts, debit ledger.Movement, recipientAccountID uuid.UUID) (sent, received ledger.Transaction, err error) {
 	credit := ledger.Movement{
 		AccountID:    recipientAccountID,
-		Kind:         creditKind,
+		Kind:         creditKindsByDebitKind[debit.Kind],
 		AmountCents:  -debit.AmountCents,
 		Counterparty: locked.GetAccount(debit.AccountID).GetParty(),
 		Description:  debit.Description,
@@ -48,13 +67,17 @@ func postBetweenCustomers(tx *gorm.DB, locked *ledger.LockedAccounts, debit ledg
 	}
 	transactions, err := locked.PostEntry(ledger.Entry{Movements: []ledger.Movement{debit, credit}})
 	if err != nil {
-		return ledger.Transaction{}, err
+		return ledger.Transaction{}, ledger.Transaction{}, err
 	}
-	return transactions[0], notifyMoneyReceived(tx, locked, transactions[1])
+	return transactions[0], transactions[1], notifyMoneyReceived(tx, locked, transactions[1])
 }
 
+// buildDetails omits the key of a payment that has a txid, which the Pix rules do not let the payer see.
 func buildDetails(payee clearing.Payee) api.TransactionDetails {
-	return api.TransactionDetails{PixKey: payee.PixKey, Txid: payee.Txid, Branch: payee.Branch, AccountNumber: payee.AccountNumber}
+	if payee.Txid != "" {
+		return api.TransactionDetails{Txid: payee.Txid}
+	}
+	return api.TransactionDetails{PixKey: payee.PixKey, Branch: payee.Branch, AccountNumber: payee.AccountNumber}
 }
 
 func notifyMoneyReceived(tx *gorm.DB, locked *ledger.LockedAccounts, credit ledger.Transaction) error {

@@ -1,4 +1,4 @@
-// Package pix parses Pix keys and BR Codes.
+// Package pix parses Pix keys, and reads and writes BR Codes.
 package pix
 
 import (
