@@ -1,5 +1,12 @@
 package hedge
 
-import "porteira/server/internal/job"
+import (
+	"time"
 
-func (s *Service) ListJobs() []job.Job { return nil }
+	"porteira/server/internal/job"
+)
+
+// ListJobs returns the settlement job.
+func (s *Service) ListJobs() []job.Job {
+	return []job.Job{{Name: "settle_hedges", Interval: time.Minute, Run: s.SettleDueContracts}}
+}
