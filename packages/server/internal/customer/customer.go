@@ -1,4 +1,4 @@
-// Package customer manages applications, profiles and account security.
+// Package customer manages applications, their review, blocking and lost-phone recovery.
 package customer
 
 import (
@@ -12,7 +12,8 @@ import (
 	"porteira/server/internal/calendar"
 	"porteira/server/internal/database"
 	"porteira/server/internal/ledger"
-	"porteira/server/internal/taxid"
+	"porteira/server/internal/locale"
+	"porteira/server/internal/notification"
 )
 
 // Customer is an applicant or an account holder.
@@ -22,53 +23,51 @@ type Customer struct {
 	Kind      api.CustomerKind
 	LegalName string
 	// BirthDate is a company's founding date.
-	BirthDate       calendar.Date
-	Phone           string
-	Activity        api.Activity
-	Status          api.CustomerStatus
-	InvestorProfile *api.InvestorProfile
-	CreatedAt       time.Time
-}
-
-// Application is an applicant's validated data, in the stored form.
-type Application struct {
-	TaxID     string
-	LegalName string
 	BirthDate calendar.Date
 	Phone     string
 	Activity  api.Activity
+	Status    api.CustomerStatus
+	// StatusReason explains a rejection to the applicant, or a block to other operators.
+	StatusReason    string
+	InvestorProfile *api.InvestorProfile
+	DocumentID      *uuid.UUID
+	// ChallengeID is the challenge of the first passkey, by which a repeated upload is recognized.
+	ChallengeID *uuid.UUID
+	// SubmittedAt is when the application last entered the review queue.
+	SubmittedAt time.Time
+	CreatedAt   time.Time
 }
 
-// CreateApplicant stores a customer who waits for review.
-func CreateApplicant(tx *gorm.DB, application Application) (Customer, error) {
-	applicant := Customer{
-		ID:        database.NewID(),
-		TaxID:     application.TaxID,
-		Kind:      api.CustomerKindCompany,
-		LegalName: application.LegalName,
-		BirthDate: application.BirthDate,
-		Phone:     application.Phone,
-		Activity:  application.Activity,
-		Status:    api.CustomerStatusPendingReview,
-	}
-	if taxid.IsCPF(application.TaxID) {
-		applicant.Kind = api.CustomerKindIndividual
-	}
-	if err := tx.Create(&applicant).Error; err != nil {
-		return Customer{}, fmt.Errorf("create applicant: %w", err)
-	}
-	return applicant, nil
+// GetCursor returns the customer's position in a list.
+func (c Customer) GetCursor() database.Cursor {
+	return database.Cursor{CreatedAt: c.CreatedAt, ID: c.ID}
 }
 
-// ApproveApplication activates an applicant and opens their account.
-func ApproveApplication(tx *gorm.DB, customerID uuid.UUID) (ledger.Account, error) {
-	result := tx.Model(&Customer{}).Where("id = ? AND status = ?", customerID, api.CustomerStatusPendingReview).
-		Update("status", api.CustomerStatusActive)
-	if result.Error != nil {
-		return ledger.Account{}, fmt.Errorf("approve customer id=%s: %w", customerID, result.Error)
+// HasAccount reports whether the application was approved.
+func (c Customer) HasAccount() bool {
+	return c.Status == api.CustomerStatusActive || c.Status == api.CustomerStatusBlocked
+}
+
+// GetCustomer reads a customer of any status.
+func GetCustomer(db *gorm.DB, customerID uuid.UUID) (Customer, error) {
+	var customer Customer
+	if err := db.Where("id = ?", customerID).Take(&customer).Error; err != nil {
+		return Customer{}, fmt.Errorf("get customer id=%s: %w", customerID, err)
 	}
-	if result.RowsAffected == 0 {
-		return ledger.Account{}, fmt.Errorf("find pending customer id=%s: %w", customerID, gorm.ErrRecordNotFound)
+	return customer, nil
+}
+
+// GetAccount reads a customer's account without locking it.
+func GetAccount(db *gorm.DB, customerID uuid.UUID) (ledger.Account, error) {
+	var account ledger.Account
+	if err := db.Where("customer_id = ?", customerID).Take(&account).Error; err != nil {
+		return ledger.Account{}, fmt.Errorf("get account customerID=%s: %w", customerID, err)
 	}
-	return ledger.OpenAccount(tx, customerID)
+	return account, nil
+}
+
+func notifyCustomer(tx *gorm.DB, customerID uuid.UUID, message locale.Message, link string) error {
+	return notification.CreateNotifications(tx, notification.Notification{
+		CustomerID: customerID, Category: api.NotificationCategorySecurity, Message: message, Link: link,
+	})
 }

@@ -13,6 +13,7 @@ type PaymentCanceller interface {
 	CancelAuthorizedPayments(tx *gorm.DB, account ledger.Account) error
 }
 
+// Service holds the operations that need passkeys, documents or other features.
 type Service struct {
 	core.Services
 	Documents document.Store
