@@ -14,6 +14,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"porteira/server/dev/internal/devdatabase"
 	"porteira/server/dev/internal/devroutes"
 	"porteira/server/dev/internal/preview"
 	"porteira/server/dev/internal/seed"
@@ -47,6 +48,9 @@ func main() {
 func runServer() (err error) {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
+	if err := app.LoadEnvFile("../../.env"); err != nil {
+		return err
+	}
 	config, err := env.ParseAs[config]()
 	if err != nil {
 		return err
@@ -59,7 +63,7 @@ func runServer() (err error) {
 		return err
 	}
 	if config.DisposableDatabase != "" {
-		defer func() { err = errors.Join(err, dropDatabase(context.WithoutCancel(ctx), databaseConfig)) }()
+		defer func() { err = errors.Join(err, devdatabase.DropDatabase(context.WithoutCancel(ctx), databaseConfig)) }()
 	}
 	db, err := database.Open(ctx, databaseConfig, businessClock, logger)
 	if err != nil {

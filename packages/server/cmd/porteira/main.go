@@ -3,9 +3,7 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
-	"io/fs"
 	"maps"
 	"os"
 	"os/signal"
@@ -13,7 +11,7 @@ import (
 	"strings"
 	"syscall"
 
-	"github.com/joho/godotenv"
+	"porteira/server/internal/app"
 )
 
 var commands = map[string]func(ctx context.Context, arguments []string) error{
@@ -34,8 +32,8 @@ func runCommand(arguments []string) error {
 	if len(arguments) == 0 || commands[arguments[0]] == nil {
 		return fmt.Errorf("usage: porteira %s", strings.Join(slices.Sorted(maps.Keys(commands)), " | "))
 	}
-	if err := godotenv.Load(); err != nil && !errors.Is(err, fs.ErrNotExist) {
-		return fmt.Errorf("read .env: %w", err)
+	if err := app.LoadEnvFile(".env"); err != nil {
+		return err
 	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()

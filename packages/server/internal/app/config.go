@@ -1,11 +1,14 @@
 package app
 
 import (
+	"errors"
 	"fmt"
+	"io/fs"
 	"log/slog"
 	"net/url"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/joho/godotenv"
 
 	"porteira/server/internal/auth"
 )
@@ -32,6 +35,14 @@ type Config struct {
 	AndroidFingerprints []string   `env:"ANDROID_CERT_FINGERPRINTS"`
 	RateLimit           uint64     `env:"RATE_LIMIT_PER_MINUTE" envDefault:"600"`
 	StrictRateLimit     uint64     `env:"STRICT_RATE_LIMIT_PER_MINUTE" envDefault:"30"`
+}
+
+// LoadEnvFile adds the variables of a .env file, if it exists, to those already set.
+func LoadEnvFile(path string) error {
+	if err := godotenv.Load(path); err != nil && !errors.Is(err, fs.ErrNotExist) {
+		return fmt.Errorf("read path=%s: %w", path, err)
+	}
+	return nil
 }
 
 // ParseConfig reads and validates environment, a map from variable name to value.
