@@ -10,7 +10,6 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -20,13 +19,6 @@ import (
 )
 
 const maxConnectionCount = 20
-
-func init() {
-	// Scan logs through this filter, whose default keeps parameter values such as tax IDs.
-	gormlogger.RecorderParamsFilter = func(_ context.Context, sql string, _ ...any) (string, []any) {
-		return sql, nil
-	}
-}
 
 // ParseURL reads a PostgreSQL URL or keyword/value string.
 func ParseURL(databaseURL string) (*pgx.ConnConfig, error) {
@@ -47,7 +39,7 @@ func Open(ctx context.Context, config *pgx.ConnConfig, businessClock clock.Clock
 	config.RuntimeParams["lock_timeout"] = "8s"
 	config.RuntimeParams["idle_in_transaction_session_timeout"] = "30s"
 	config.RuntimeParams["jit"] = "off" // Compilation costs more than any query here saves.
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerUTCTimestamps))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxLifetime(30 * time.Minute)
@@ -57,12 +49,7 @@ func Open(ctx context.Context, config *pgx.ConnConfig, businessClock clock.Clock
 	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		NowFunc:                businessClock.Now,
-		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
-			LogLevel:                  gormlogger.Warn,
-			SlowThreshold:             time.Second,
-			ParameterizedQueries:      true,
-			IgnoreRecordNotFoundError: true,
-		}),
+		Logger:                 slowQueryLogger{Interface: gormlogger.Discard, logger: logger},
 	})
 }
 
@@ -73,15 +60,6 @@ func Close(db *gorm.DB) error {
 		return err
 	}
 	return pool.Close()
-}
-
-func registerUTCTimestamps(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }
 
 // explainConnectionError replaces the driver's multi-line report with one line that names the fix.
