@@ -16,6 +16,7 @@ import (
 
 var commands = map[string]func(ctx context.Context, arguments []string) error{
 	"serve":         runServe,
+	"worker":        runWorker,
 	"invite-staff":  runInviteStaff,
 	"migrate":       runMigrate,
 	"verify-ledger": runVerifyLedger,

@@ -4,21 +4,38 @@ import (
 	"context"
 	"errors"
 	"net"
+	"net/http"
+
+	"golang.org/x/sync/errgroup"
 
 	"porteira/server/internal/app"
+	"porteira/server/internal/metrics"
 )
 
 func runServe(ctx context.Context, _ []string) error {
 	return runWithApp(ctx, func(application *app.App, config app.Config) error {
-		listener, err := app.Listen(ctx, net.JoinHostPort(config.Host, config.Port))
+		serverMetrics, err := metrics.New(application.DB, application.ListJobs())
 		if err != nil {
 			return err
 		}
-		router, err := application.NewRouter()
+		router, err := application.NewRouter(serverMetrics.ObserveRequest)
 		if err != nil {
 			return err
 		}
-		application.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
-		return errors.Join(app.ServeHTTP(ctx, listener, router), router.Close())
+
+		group, ctx := errgroup.WithContext(ctx)
+		serveAddress := func(address string, handler http.Handler) error {
+			listener, err := app.Listen(ctx, address)
+			if err != nil {
+				return err
+			}
+			application.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
+			return app.ServeHTTP(ctx, listener, handler)
+		}
+		group.Go(func() error { return serveAddress(net.JoinHostPort(config.Host, config.Port), router) })
+		if config.MetricsAddress != "" {
+			group.Go(func() error { return serveAddress(config.MetricsAddress, serverMetrics.NewHandler()) })
+		}
+		return errors.Join(group.Wait(), router.Close())
 	})
 }

@@ -22,6 +22,8 @@ type Config struct {
 	SessionSecret       string     `env:"SESSION_SECRET,notEmpty"`
 	DocumentSecret      string     `env:"DOCUMENT_SECRET,notEmpty"`
 	DocumentDirectory   string     `env:"DOCUMENT_DIRECTORY,notEmpty"`
+	RedisURL            string     `env:"REDIS_URL"`
+	MetricsAddress      string     `env:"METRICS_ADDRESS"`
 	FontDirectory       string     `env:"FONT_DIRECTORY"`
 	SMTPURL             string     `env:"SMTP_URL"`
 	MailFrom            string     `env:"MAIL_FROM"`
