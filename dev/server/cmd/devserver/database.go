@@ -27,4 +27,3 @@ func prepareDatabase(ctx context.Context, config config) (*pgx.ConnConfig, error
 	}
 	return databaseConfig, database.Migrate(ctx, databaseConfig)
 }
-

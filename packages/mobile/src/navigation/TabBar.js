@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,39 +8,48 @@ import { useBottomMargin } from '../components/Screen';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { applyOpacity, radii, sizes, spacing } from '../constants/theme';
-import { createThemedStyles } from '../hooks/useTheme';
+import { createThemedStyles, useTheme } from '../hooks/useTheme';
 
 /** The floating pill. */
 export function TabBar({ state, navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const bottom = useBottomMargin();
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {tabRoutes.map(({ name, tab }, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'onAccent' : 'accentText';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Icon name={tab.icon} color={color} />
-            <Text variant="small" color={color} numberOfLines={1} allowFontScaling={false} style={styles.label}>
-              {t(tab.labelKey)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <LinearGradient
+        colors={[applyOpacity(colors.background, 0), colors.background]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: bottom + sizes.tabBar }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {tabRoutes.map(({ name, tab }, index) => {
+          const isSelected = index === state.index;
+          const color = isSelected ? 'onAccent' : 'accentText';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Icon name={tab.icon} color={color} />
+              <Text variant="small" color={color} numberOfLines={1} allowFontScaling={false} style={styles.label}>
+                {t(tab.labelKey)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.lg,

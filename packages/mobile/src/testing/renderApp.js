@@ -99,3 +99,11 @@ export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime(0);
 }
+
+/** Ends the process after its pending writes, and starts the app again on the same phone. */
+export async function restartApp(options) {
+  await advanceTime(500);
+  screen.unmount();
+  jest.clearAllTimers();
+  return renderApp(options);
+}

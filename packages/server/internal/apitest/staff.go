@@ -13,6 +13,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"porteira/server/internal/api"
+	"porteira/server/internal/apitest/fake"
 	"porteira/server/internal/backoffice"
 	"porteira/server/internal/staff"
 )
@@ -110,4 +112,17 @@ func (c *Client) BuildMultipartRequest(method, path string, fields Fields, files
 	request := c.BuildRequest(method, path, body.Bytes())
 	request.Header.Set("Content-Type", writer.FormDataContentType())
 	return request
+}
+
+// EnrolStaff registers authenticator's passkey with an invitation link's path.
+func (c *Client) EnrolStaff(invitationPath string, authenticator *fake.Authenticator) *StaffClient {
+	c.T.Helper()
+	challenge := DecodeBody[api.Challenge](c.Post(invitationPath+"/challenge", nil))
+	credential, err := authenticator.CreateRegistration(challenge.Options)
+	require.NoError(c.T, err)
+	response := c.Post(invitationPath, staff.ChallengeAnswer{ChallengeID: challenge.ChallengeID, Credential: credential})
+	response.RequireSuccess()
+	cookie, err := http.ParseSetCookie(response.Header.Get("Set-Cookie"))
+	require.NoError(c.T, err)
+	return &StaffClient{Client: c, SessionToken: cookie.Value}
 }

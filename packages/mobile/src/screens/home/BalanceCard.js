@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   label: { flexShrink: 1 },
   toggle: { margin: -spacing.md },
-  sparkline: { flexGrow: 1, flexBasis: 56, maxWidth: 96 },
+  sparkline: { flexGrow: 1, flexBasis: 56 },
 });
