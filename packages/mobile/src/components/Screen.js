@@ -10,6 +10,7 @@ import { sizes, spacing } from '../constants/theme';
 import { useAction } from '../hooks/useAction';
 import { createThemedStyles, useTheme } from '../hooks/useTheme';
 import { useIsOffline } from '../stores/connectivityStore';
+import { selectAudience, useSessionStore } from '../stores/sessionStore';
 
 function useIsTabScreen() {
   return useContext(BottomTabBarHeightContext) !== undefined;
@@ -60,6 +61,7 @@ export function Screen({ title, actions, header, onBack, onClose, footer, onRefr
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
+  const hasAccount = useSessionStore(selectAudience) === 'accountHolder';
   const bottomMargin = useBottomMargin();
   const listBottomPadding = useListBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
@@ -75,7 +77,11 @@ export function Screen({ title, actions, header, onBack, onClose, footer, onRefr
       {header ?? <Header title={title} actions={actions} onBack={onBack} onClose={onClose} />}
       {isOffline && (
         <View style={styles.banner}>
-          <Notice tone="warning" icon="cloud-offline-outline" message={t('offline.banner')} />
+          <Notice
+            tone="warning"
+            icon="cloud-offline-outline"
+            message={t(hasAccount ? 'offline.banner' : 'offline.bannerWithoutAccount')}
+          />
         </View>
       )}
       {isScrollable ? (

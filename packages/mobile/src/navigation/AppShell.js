@@ -6,6 +6,7 @@ import { RootNavigator } from './RootNavigator';
 import { Toast } from '../components/Toast';
 import { useAttemptResolution } from '../hooks/useAttemptResolution';
 import { useConnectivityMonitor } from '../hooks/useConnectivityMonitor';
+import { useReminders } from '../hooks/useReminders';
 import { useSessionLock } from '../hooks/useSessionLock';
 import { createThemedStyles, useTheme } from '../hooks/useTheme';
 import { useTokenRenewal } from '../hooks/useTokenRenewal';
@@ -22,6 +23,7 @@ export function AppShell({ initialNavigationState }) {
   useConnectivityMonitor();
   useTokenRenewal();
   useAttemptResolution();
+  useReminders();
 
   return (
     <View style={styles.shell}>

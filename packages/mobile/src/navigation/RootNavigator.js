@@ -8,16 +8,9 @@ import { TabNavigator } from './TabNavigator';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useTheme } from '../hooks/useTheme';
 import { getDeviceAdapters } from '../services/deviceAdapters';
-import { selectIsSignedIn, useSessionStore } from '../stores/sessionStore';
+import { selectAudience, useSessionStore } from '../stores/sessionStore';
 
 const Stack = createStackNavigator();
-
-function selectAudience(state) {
-  if (!selectIsSignedIn(state)) {
-    return 'signedOut';
-  }
-  return ['active', 'blocked'].includes(state.customer.status) ? 'accountHolder' : 'applicant';
-}
 
 /** A stack of flows over the tabs. A change of audience discards the screens of the previous one. */
 export function RootNavigator({ initialState }) {

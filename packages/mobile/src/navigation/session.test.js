@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { buildLinking } from './linking';
 import { signOut } from '../services/session';
 import { buildSessionToken } from '../testing/builders/account';
 import { createFakeAdapters } from '../testing/fakeAdapters';
 import { buildRefusal, NO_RESPONSE } from '../testing/fakeApi';
 import { advanceTime, fillField, pressButton, renderApp, renderScreen, restartApp } from '../testing/renderApp';
-import { buildLinking } from './linking';
 
 const MINUTE_MS = 60_000;
 const BALANCE = 'R$184,320.55';

@@ -11,4 +11,5 @@ export async function startApp({ deviceAdapters, apiBaseUrl }) {
   httpClient.defaults.baseURL = apiBaseUrl;
   await Promise.all([loadPreferences(), openEncryptedStorage()]);
   await Promise.all([loadAttempts(), restoreSession()]);
+  deviceAdapters.sharing.deleteExpiredFiles();
 }

@@ -12,6 +12,7 @@ export const usePreferencesStore = create(() => ({
   /** @type {'pt-BR' | 'en' | null} Null follows the phone. */
   language: null,
   isBalanceHidden: false,
+  hasAnsweredReminderOffer: false,
 }));
 
 export async function loadPreferences() {

@@ -20,6 +20,14 @@ export function selectIsSignedIn(state) {
   return state.customer !== null && state.signInReason === null;
 }
 
+/** @returns {import('../navigation/routes').Audience} */
+export function selectAudience(state) {
+  if (!selectIsSignedIn(state)) {
+    return 'signedOut';
+  }
+  return ['active', 'blocked'].includes(state.customer.status) ? 'accountHolder' : 'applicant';
+}
+
 export function selectIsLocked(state) {
   return selectIsSignedIn(state) && state.isLocked;
 }

@@ -10,6 +10,7 @@ import { useAttemptStore } from '../stores/attemptStore';
 import { useConnectivityStore } from '../stores/connectivityStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { setQueryData, useQueryCacheStore } from '../stores/queryCacheStore';
+import { useReminderStore } from '../stores/reminderStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useToastStore } from '../stores/toastStore';
 import { buildCustomer, buildHome, buildSessionToken } from './builders/account';
@@ -21,6 +22,7 @@ const STORES = [
   useConnectivityStore,
   usePreferencesStore,
   useQueryCacheStore,
+  useReminderStore,
   useSessionStore,
   useToastStore,
 ];
