@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { buildPolicyDocument } from './buildPolicyDocument';
+import { DestructiveAction } from './DestructiveAction';
+import { useProposalWrite } from './proposalQueries';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { SubmitAction } from '../../components/SubmitAction';
+import { useAction } from '../../hooks/useAction';
+import { useCustomer } from '../../hooks/useCustomer';
+import { resubmitProposal, withdrawProposal } from '../../services/api/insurance';
+import { sharePdf } from '../../services/pdf';
+
+export function QuoteAction({ proposal }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sendResubmission = useProposalWrite(resubmitProposal);
+  const resubmit = useAction(() => sendResubmission(proposal.id));
+
+  if (proposal.quote.isExpired) {
+    return <SubmitAction action={resubmit} icon="refresh" label={t('insurance.quote.requestAgain')} />;
+  }
+  return (
+    <Button
+      requiresConnection
+      label={t('insurance.quote.accept')}
+      onPress={() => navigation.navigate('InsuranceQuoteReview', { proposal })}
+    />
+  );
+}
+
+export function PolicyActions({ proposal }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const customer = useCustomer();
+  const share = useAction(() => sharePdf(buildPolicyDocument(proposal, customer)));
+
+  return (
+    <>
+      <ErrorNotice error={share.error} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="share-outline"
+          label={t('common.sharePdf')}
+          isLoading={share.isRunning}
+          onPress={share.run}
+        />
+        {proposal.policy.status !== 'upcoming' && (
+          <Button
+            requiresConnection
+            label={t('insurance.claim.report')}
+            onPress={() => navigation.navigate('InsuranceClaimForm', { proposal })}
+          />
+        )}
+      </ButtonRow>
+    </>
+  );
+}
+
+export function WithdrawalAction({ proposal }) {
+  const { t } = useTranslation();
+  const sendWithdrawal = useProposalWrite(withdrawProposal);
+  return (
+    <DestructiveAction
+      label={t('insurance.withdrawal.action')}
+      title={t('insurance.withdrawal.title')}
+      message={t('insurance.withdrawal.message')}
+      onConfirm={() => sendWithdrawal(proposal.id)}
+    />
+  );
+}
