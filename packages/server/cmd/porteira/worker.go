@@ -9,6 +9,12 @@ import (
 
 func runWorker(ctx context.Context, _ []string) error {
 	return runWithApp(ctx, func(application *app.App, config app.Config) error {
-		return worker.Worker{DB: application.DB, Logger: application.Logger, Jobs: application.ListJobs(), RedisURL: config.RedisURL}.Run(ctx)
+		return worker.Worker{
+			DB:        application.DB,
+			Logger:    application.Logger,
+			Jobs:      application.ListJobs(),
+			RedisURL:  config.RedisURL,
+			QueueName: "porteira",
+		}.Run(ctx)
 	})
 }

@@ -16,17 +16,17 @@ import (
 )
 
 const (
-	queueName   = "porteira"
 	concurrency = 4
 	jobTimeout  = 10 * time.Minute
 )
 
 // Worker schedules and executes jobs. Any number of workers may run.
 type Worker struct {
-	DB       *gorm.DB
-	Logger   *slog.Logger
-	Jobs     []job.Job
-	RedisURL string
+	DB        *gorm.DB
+	Logger    *slog.Logger
+	Jobs      []job.Job
+	RedisURL  string
+	QueueName string
 }
 
 // Run executes each job at once and then at its interval, until ctx is cancelled.
@@ -39,7 +39,7 @@ func (w Worker) Run(ctx context.Context) error {
 		return fmt.Errorf("cannot use Redis at REDIS_URL: %w", err)
 	}
 
-	server := asynq.NewServer(redis, asynq.Config{Concurrency: concurrency, Queues: map[string]int{queueName: 1}, LogLevel: asynq.WarnLevel})
+	server := asynq.NewServer(redis, asynq.Config{Concurrency: concurrency, Queues: map[string]int{w.QueueName: 1}, LogLevel: asynq.WarnLevel})
 	if err := server.Start(w.buildHandler()); err != nil {
 		return fmt.Errorf("start job server: %w", err)
 	}
@@ -59,7 +59,7 @@ func (w Worker) enqueueJobs(ctx context.Context, redis asynq.RedisConnOpt) error
 	client := asynq.NewClient(redis)
 	defer client.Close()
 	for _, periodicJob := range w.Jobs {
-		if _, err := client.EnqueueContext(ctx, newTask(periodicJob)); err != nil {
+		if _, err := client.EnqueueContext(ctx, w.newTask(periodicJob)); err != nil {
 			return err
 		}
 	}
@@ -77,7 +77,7 @@ func (w Worker) startScheduler(ctx context.Context, redis asynq.RedisConnOpt) (*
 	})
 	for _, periodicJob := range w.Jobs {
 		// Unique keeps a slow job from filling the queue. Correctness does not depend on it.
-		_, err := scheduler.Register("@every "+periodicJob.Interval.String(), newTask(periodicJob), asynq.Unique(periodicJob.Interval))
+		_, err := scheduler.Register("@every "+periodicJob.Interval.String(), w.newTask(periodicJob), asynq.Unique(periodicJob.Interval))
 		if err != nil {
 			return nil, fmt.Errorf("register job name=%s: %w", periodicJob.Name, err)
 		}
@@ -100,6 +100,6 @@ func (w Worker) buildHandler() asynq.Handler {
 }
 
 // A task is not retried, because the job's next run picks up the same due rows.
-func newTask(periodicJob job.Job) *asynq.Task {
-	return asynq.NewTask(periodicJob.Name, nil, asynq.Queue(queueName), asynq.MaxRetry(0), asynq.Timeout(jobTimeout))
+func (w Worker) newTask(periodicJob job.Job) *asynq.Task {
+	return asynq.NewTask(periodicJob.Name, nil, asynq.Queue(w.QueueName), asynq.MaxRetry(0), asynq.Timeout(jobTimeout))
 }
