@@ -1,11 +1,18 @@
 package bill
 
 import (
-	"errors"
+	"fmt"
 
 	"gorm.io/gorm"
 
 	"porteira/server/internal/clearing"
+	"porteira/server/internal/payment"
 )
 
-func (s *Service) HandleReturn(*gorm.DB, clearing.Item) error { return errors.ErrUnsupported }
+// HandleReturn reopens the bill of a returned clearing item and refunds its payer.
+func (s *Service) HandleReturn(tx *gorm.DB, item clearing.Item) error {
+	if err := tx.Model(&Payment{}).Where("transaction_id = ?", item.SourceID).Update("returned_at", tx.NowFunc()).Error; err != nil {
+		return fmt.Errorf("reopen bill transactionID=%s: %w", item.SourceID, err)
+	}
+	return payment.RefundReturnedTransaction(tx, item.SourceID)
+}

@@ -14,6 +14,7 @@ import (
 	"porteira/server/internal/calendar"
 	"porteira/server/internal/ledger"
 	"porteira/server/internal/money"
+	"porteira/server/internal/payment"
 	"porteira/server/internal/usertext"
 )
 
@@ -96,7 +97,7 @@ func (e export) writeOFX(ctx context.Context, output io.Writer) error {
 		closingTime = e.createdAt
 	}
 	_, err := fmt.Fprintf(output, ofxHeaderFormat, formatOFXTime(e.createdAt),
-		ledger.InstitutionName, ledger.Branch, e.accountNumber, formatOFXTime(e.period.start), formatOFXTime(closingTime))
+		payment.OwnBankCode, ledger.Branch, e.accountNumber, formatOFXTime(e.period.start), formatOFXTime(closingTime))
 	if err != nil {
 		return err
 	}

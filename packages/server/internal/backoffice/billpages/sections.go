@@ -1,12 +1,25 @@
+// Package billpages holds the operator's pages for the bill registry.
 package billpages
 
 import (
 	"porteira/server/internal/backoffice"
 	"porteira/server/internal/bill"
+	"porteira/server/internal/staff"
 )
 
+const registryPath = "/bills"
+
+// Pages serves the bill registry.
 type Pages struct {
 	Bills *bill.Service
 }
 
-func (p Pages) ListSections() []backoffice.Section { return nil }
+// ListSections returns the bill registry.
+func (p Pages) ListSections() []backoffice.Section {
+	return []backoffice.Section{
+		{TitleID: "backoffice.bills.title", Role: staff.RoleOperator, Routes: []backoffice.Route{
+			{Path: registryPath, BuildPage: buildRegistryPage, Actions: map[string]backoffice.Action{"bill.register": registerBill}},
+			{Path: registryPath + "/:id", BuildPage: buildBillPage, Actions: map[string]backoffice.Action{"bill.update": updateBill, "bill.remove": removeBill}},
+		}},
+	}
+}
