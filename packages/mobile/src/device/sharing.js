@@ -39,7 +39,7 @@ export const sharing = {
   sharePdf: ({ html, fileName }) =>
     shareTemporaryFile({ fileName, mimeType: 'application/pdf' }, async (file) => {
       const { uri } = await printToFileAsync({ html, ...A4_PAGE });
-      await new File(uri).move(file);
+      await new File(uri).move(file, { overwrite: true });
     }),
   shareTextFile: ({ text, fileName, mimeType }) =>
     shareTemporaryFile({ fileName, mimeType }, (file) => file.write(text)),

@@ -38,7 +38,7 @@ export function ReceiptScreen({ route }) {
       lead={
         <>
           {(isOffline || transactionQuery.error) && <CacheTimestamp updatedAt={transactionQuery.updatedAt} />}
-          {transaction.details.link && <SourceLink kind={transaction.kind} link={transaction.details.link} />}
+          <SourceLink transaction={transaction} />
         </>
       }
     />

@@ -90,7 +90,8 @@ export function StatementList({ filter, onChoosePeriod }) {
       ListEmptyComponent={placeholder}
       ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : null}
       refreshControl={refreshControl}
-      onEndReached={query.loadNextPage}
+      // FlashList reports the end again after each render, which would repeat a failing request forever.
+      onEndReached={query.nextPageError ? undefined : query.loadNextPage}
       onEndReachedThreshold={1.5}
       // A new transaction must appear at the top, not above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,19 +1,26 @@
 import { toApiDate, toBrasiliaDate } from '../../utils/dates';
 
+// The list is rebuilt for each new page, and converting thousands of timestamps again would stall scrolling.
+const datesByTransaction = new WeakMap();
+
+function getTransactionDate(transaction) {
+  if (!datesByTransaction.has(transaction)) {
+    datesByTransaction.set(transaction, toApiDate(toBrasiliaDate(transaction.createdAt)));
+  }
+  return datesByTransaction.get(transaction);
+}
+
 /**
  * Flattens transactions into one heading per Brasília day, followed by that day's rows.
  * @param {import('../../services/api/schema').Transaction[]} transactions Newest first.
  */
 export function buildListItems(transactions) {
-  const days = transactions.map(({ createdAt }) => toBrasiliaDate(createdAt).setHours(0, 0, 0, 0));
+  const dates = transactions.map(getTransactionDate);
   return transactions.flatMap((transaction, index) => {
-    const isFirst = days[index] !== days[index - 1];
-    const isLast = days[index] !== days[index + 1];
+    const date = dates[index];
+    const isFirst = date !== dates[index - 1];
+    const isLast = date !== dates[index + 1];
     const row = { type: 'transaction', key: transaction.id, transaction, isFirst, isLast };
-    if (!isFirst) {
-      return [row];
-    }
-    const date = toApiDate(days[index]);
-    return [{ type: 'day', key: date, date }, row];
+    return isFirst ? [{ type: 'day', key: date, date }, row] : [row];
   });
 }
