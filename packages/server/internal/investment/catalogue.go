@@ -16,6 +16,8 @@ import (
 	"porteira/server/internal/locale"
 )
 
+const stockSettlementDays = 2
+
 var (
 	productCodePattern      = regexp.MustCompile(`^[A-Z][A-Z0-9]{2,11}$`)
 	maxCDIPct               = decimal.NewFromInt(300)
@@ -28,6 +30,9 @@ func CreateProduct(tx *gorm.DB, product Product) (Product, error) {
 	product.ID, product.Code, product.IsOpen, product.PricedAt = database.NewID(), strings.ToUpper(product.Code), true, tx.NowFunc()
 	if product.IsFixedIncome() {
 		product.UnitPrice = initialFixedIncomePrice
+	}
+	if product.isStock() {
+		product.SettlementDays = stockSettlementDays
 	}
 	if err := validateNewProduct(tx, product); err != nil {
 		return Product{}, err

@@ -12,16 +12,27 @@ const MarketCloseHour = 17
 // minYear rejects a mistyped year such as 0227.
 const minYear = 2000
 
+// DateOrder says how to read a date such as 01/02/2027, which a file cannot show by itself.
+type DateOrder string
+
+// The date orders. Both also read dates that start with the year.
+const (
+	DayFirst   DateOrder = "day_first"
+	MonthFirst DateOrder = "month_first"
+)
+
 var (
-	// The day always comes before the month, as in Brazil, unless the year comes first.
-	dateLayouts = []string{"2/1/2006", "2-1-2006", "2.1.2006", "2/1/06", "2006-1-2", "2006/1/2"}
+	dateLayoutsByOrder = map[DateOrder][]string{
+		DayFirst:   {"2/1/2006", "2-1-2006", "2.1.2006", "2/1/06", "2006-1-2", "2006/1/2"},
+		MonthFirst: {"1/2/2006", "1-2-2006", "1.2.2006", "1/2/06", "2006-1-2", "2006/1/2"},
+	}
 	timeLayouts = []string{"", " 15:04", " 15:04:05", " 15h04", "T15:04", "T15:04:05", "T15:04:05Z07:00", " 15:04:05Z07:00"}
 )
 
 // parseMarketTime reads a date with an optional time, which is in Brasília unless it has an offset.
-func parseMarketTime(text string) (pricedAt time.Time, isValid bool) {
+func parseMarketTime(text string, dateOrder DateOrder) (pricedAt time.Time, isValid bool) {
 	for _, timeLayout := range timeLayouts {
-		for _, dateLayout := range dateLayouts {
+		for _, dateLayout := range dateLayoutsByOrder[dateOrder] {
 			parsed, err := time.ParseInLocation(dateLayout+timeLayout, text, calendar.Location)
 			if err == nil && parsed.Year() >= minYear {
 				return replaceMidnightWithClose(parsed), true

@@ -63,7 +63,7 @@ var lineEndingReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 
 // Parse returns every price in content, or ErrNoHeader, ErrNoRows or the first *RowError. It skips
 // empty rows and anything above the header.
-func Parse(content []byte) ([]Row, error) {
+func Parse(content []byte, dateOrder DateOrder) ([]Row, error) {
 	text, _, err := transform.String(unicode.BOMOverride(unicode.UTF8.NewDecoder()), string(content))
 	if err != nil {
 		return nil, fmt.Errorf("decode price file byteCount=%d: %w", len(content), err)
@@ -73,7 +73,7 @@ func Parse(content []byte) ([]Row, error) {
 	if err != nil {
 		return nil, err
 	}
-	rows, err := parseRows(fileHeader, lines)
+	rows, err := parseRows(fileHeader, lines, dateOrder)
 	if err == nil && len(rows) == 0 {
 		return nil, ErrNoRows
 	}
@@ -87,7 +87,7 @@ func newReader(text string, delimiter rune) *csv.Reader {
 	return reader
 }
 
-func parseRows(fileHeader header, lines []string) ([]Row, error) {
+func parseRows(fileHeader header, lines []string, dateOrder DateOrder) ([]Row, error) {
 	reader := newReader(strings.Join(lines[fileHeader.rowNumber:], "\n"), fileHeader.delimiter)
 	var rows []Row
 	for {
@@ -103,7 +103,7 @@ func parseRows(fileHeader header, lines []string) ([]Row, error) {
 			continue
 		}
 		lineNumber, _ := reader.FieldPos(0)
-		row, err := parseRow(fileHeader, cells, fileHeader.rowNumber+lineNumber)
+		row, err := parseRow(fileHeader, cells, fileHeader.rowNumber+lineNumber, dateOrder)
 		if err != nil {
 			return nil, err
 		}
@@ -115,7 +115,7 @@ func hasText(cell string) bool {
 	return usertext.Clean(cell) != ""
 }
 
-func parseRow(fileHeader header, cells []string, rowNumber int) (Row, error) {
+func parseRow(fileHeader header, cells []string, rowNumber int, dateOrder DateOrder) (Row, error) {
 	rejectRow := func(cause Cause, value string) (Row, error) {
 		return Row{}, &RowError{RowNumber: rowNumber, Cause: cause, Value: value}
 	}
@@ -128,7 +128,7 @@ func parseRow(fileHeader header, cells []string, rowNumber int) (Row, error) {
 		return rejectRow(CauseMissingValue, rowText)
 	}
 	marketTimeText := usertext.CleanLine(dateText + " " + fileHeader.getCell(cells, timeColumn))
-	pricedAt, isValid := parseMarketTime(marketTimeText)
+	pricedAt, isValid := parseMarketTime(marketTimeText, dateOrder)
 	if !isValid {
 		return rejectRow(CauseInvalidDate, marketTimeText)
 	}
