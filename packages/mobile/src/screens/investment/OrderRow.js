@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { cacheOrder } from './cacheOrder';
+import { describeOperation, describeOrderStage } from './describeOrder';
+import { getProductRowProps } from './describeProduct';
+import { Amount } from '../../components/Amount';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { formatRelativeDay } from '../../utils/dates';
+
+/** @param {{order: import('../../services/api/schema').Order}} props */
+export function OrderRow({ order }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { stage, color } = describeOrderStage(order);
+  return (
+    <ListRow
+      {...getProductRowProps(order.product)}
+      subtitle={`${describeOperation(order)} · ${formatRelativeDay(order.createdAt)}`}
+      trailing={
+        <>
+          <Amount cents={order.amountCents} />
+          <Text variant="small" color={color}>
+            {t(`order.stages.${stage}`)}
+          </Text>
+        </>
+      }
+      onPress={() => navigation.navigate('Order', cacheOrder(order))}
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AllocationBar } from './AllocationBar';
+import { describeRiskWith, describeTerms, formatQuantity, getProductRowProps } from './describeProduct';
+import { ChartScreenSkeleton } from './HistoryChart';
+import { OrderRow } from './OrderRow';
+import { ValueChart } from './ValueChart';
+import { Amount } from '../../components/Amount';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { sizes } from '../../constants/theme';
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { getPortfolio } from '../../services/api/investments';
+import { useQueryCacheStore } from '../../stores/queryCacheStore';
+
+function selectHasPlacedOrder(state) {
+  return state.entries.portfolio?.data.openOrders.some((order) => order.status === 'placed');
+}
+
+export function PortfolioScreen({ navigation }) {
+  const { t } = useTranslation();
+  const portfolioQuery = useCachedQuery('portfolio', getPortfolio, {
+    isPolling: useQueryCacheStore(selectHasPlacedOrder),
+  });
+  const portfolio = portfolioQuery.data;
+
+  const profileButton = portfolio && (
+    <Touchable onPress={() => navigation.navigate('InvestorProfile')} style={styles.profileButton}>
+      <Badge label={t(`portfolio.profileBadge.${portfolio.investorProfile ?? 'none'}`)} />
+    </Touchable>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="trending-up-outline"
+      title={t('portfolio.emptyTitle')}
+      message={t('portfolio.emptyMessage')}
+      action={{ label: t('portfolio.browseProducts'), onPress: () => navigation.navigate('ProductList') }}
+    >
+      {portfolio?.investorProfile && (
+        <Button variant="link" label={t('order.history')} onPress={() => navigation.navigate('OrderList')} />
+      )}
+    </EmptyState>
+  );
+
+  return (
+    <Screen title={t('portfolio.title')} actions={profileButton} onRefresh={portfolioQuery.refetch}>
+      <QueryBoundary
+        query={portfolioQuery}
+        skeleton={<ChartScreenSkeleton />}
+        emptyState={emptyState}
+        isEmpty={({ positions, openOrders }) => positions.length === 0 && openOrders.length === 0}
+      >
+        {() => <PortfolioContent portfolio={portfolio} navigation={navigation} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function PortfolioContent({ portfolio, navigation }) {
+  const { t } = useTranslation();
+  const { history, marketValueCents, gainCents, allocations, positions, openOrders } = portfolio;
+  return (
+    <>
+      <ValueChart history={history} marketValueCents={marketValueCents} gainCents={gainCents} />
+      {allocations.length > 0 && <AllocationBar allocations={allocations} />}
+      <Section
+        title={t('portfolio.positions')}
+        actionLabel={t('portfolio.browseProducts')}
+        onAction={() => navigation.navigate('ProductList')}
+      >
+        {positions.length === 0 ? (
+          <Text color="textSecondary">{t('portfolio.onlyOpenOrders')}</Text>
+        ) : (
+          <ListCard>
+            {positions.map((position) => (
+              <PositionRow
+                key={position.id}
+                position={position}
+                onPress={() => navigation.navigate('Position', { positionId: position.id })}
+              />
+            ))}
+          </ListCard>
+        )}
+      </Section>
+      <Section title={t('portfolio.orders')}>
+        <ListCard>
+          {openOrders.map((order) => (
+            <OrderRow key={order.id} order={order} />
+          ))}
+          <ListRow icon="time-outline" title={t('order.history')} onPress={() => navigation.navigate('OrderList')} />
+        </ListCard>
+      </Section>
+    </>
+  );
+}
+
+function PositionRow({ position: { product, quantity, marketValueCents }, onPress }) {
+  return (
+    <ListRow
+      {...getProductRowProps(product)}
+      subtitle={
+        product.type === 'stock' ? describeRiskWith(product, formatQuantity(product, quantity)) : describeTerms(product)
+      }
+      trailing={<Amount cents={marketValueCents} />}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  profileButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});
