@@ -1,1 +1,3 @@
-export const onboardingRoutes = [];
+export const onboardingRoutes = [
+  { name: 'Onboarding', audiences: ['signedOut'], getComponent: () => require('./OnboardingScreen').OnboardingScreen },
+];

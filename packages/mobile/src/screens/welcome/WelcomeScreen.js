@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,17 +9,33 @@ import { TaxIdField } from '../../components/form/TaxIdField';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Stack';
 import { useFormAction } from '../../hooks/useFormAction';
+import { reportUnexpectedError } from '../../services/errors';
 import { signIn } from '../../services/session';
 import { useIsOffline } from '../../stores/connectivityStore';
 import { updatePreferences } from '../../stores/preferencesStore';
+import { deleteRecovery, loadRecovery, useRecoveryStore } from '../../stores/recoveryStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { formatTaxId, parseTaxId } from '../../utils/taxId';
 
-export function WelcomeScreen() {
+function refreshRecovery() {
+  loadRecovery().catch(reportUnexpectedError);
+}
+
+export function WelcomeScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const lastTaxId = useSessionStore((state) => state.lastTaxId);
   const form = useForm({ defaultValues: { taxId: formatTaxId(lastTaxId) } });
-  const submit = useFormAction(form, ({ taxId }) => signIn(parseTaxId(taxId).value));
+  const recovery = useRecoveryStore((state) => state.recovery);
+  useFocusEffect(refreshRecovery);
+
+  const submit = useFormAction(form, async (values) => {
+    const taxId = parseTaxId(values.taxId).value;
+    await signIn(taxId);
+    if (recovery?.taxId === taxId) {
+      await deleteRecovery();
+    }
+  });
+  const openFlow = (routeName) => navigation.navigate(routeName, { taxId: form.getValues('taxId') });
   const otherLanguage = i18n.language === 'pt-BR' ? 'en' : 'pt-BR';
 
   return (
@@ -30,7 +47,7 @@ export function WelcomeScreen() {
         returnKeyType="go"
         onSubmitEditing={submit.run}
       />
-      <SignInNotice error={submit.error} />
+      <SignInNotice error={submit.error} onOpenAccount={() => openFlow('Onboarding')} />
       <Button
         requiresConnection
         icon="finger-print"
@@ -38,7 +55,13 @@ export function WelcomeScreen() {
         isLoading={submit.isRunning}
         onPress={submit.run}
       />
-      <Row justify="flex-end">
+      <Button variant="secondary" label={t('welcome.openAccount')} onPress={() => openFlow('Onboarding')} />
+      <Row justify="space-between" isWrapping>
+        <Button
+          variant="link"
+          label={t(recovery ? 'welcome.viewRecovery' : 'welcome.lostPhone')}
+          onPress={() => openFlow('Recovery')}
+        />
         <Button
           variant="link"
           label={t(`languages.${otherLanguage}`)}
@@ -49,7 +72,7 @@ export function WelcomeScreen() {
   );
 }
 
-function SignInNotice({ error }) {
+function SignInNotice({ error, onOpenAccount }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const signInReason = useSessionStore((state) => state.signInReason);
@@ -71,6 +94,15 @@ function SignInNotice({ error }) {
   }
   if (!error && (signInReason === 'expired' || signInReason === 'revoked')) {
     return <Notice message={t(`welcome.reason.${signInReason}`)} />;
+  }
+  if (error?.kind === 'passkeyMissing') {
+    return (
+      <Notice
+        tone="warning"
+        message={t('welcome.noPasskey')}
+        action={{ label: t('welcome.startApplication'), onPress: onOpenAccount }}
+      />
+    );
   }
   return <ErrorNotice error={error} />;
 }

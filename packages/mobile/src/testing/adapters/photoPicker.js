@@ -1,3 +1,7 @@
 export function createFakePhotoPicker() {
-  return {};
+  return {
+    takePhoto: jest.fn(async () => ({ photo: { uri: 'file:///camera.jpg', file: 'camera photo' } })),
+    choosePhoto: jest.fn(async () => ({ photo: { uri: 'file:///gallery.jpg', file: 'gallery photo' } })),
+    openSettings: jest.fn(async () => {}),
+  };
 }
