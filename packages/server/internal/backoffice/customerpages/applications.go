@@ -40,9 +40,10 @@ func buildApplicationPage(request *backoffice.Request) (backoffice.Page, error) 
 	page := newCustomerPage(request, applicant, "/applications")
 	page.Links = []backoffice.Link{{LabelID: "backoffice.customers.open", Path: getCustomerPath(applicant)}}
 	page.Blocks = append(page.Blocks, duplicateBlocks...)
-	page.Blocks = append(page.Blocks, buildDocumentImages(applicant), buildPersonalDetails(request, applicant))
+	page.Blocks = append(page.Blocks, buildDocumentImages(applicant))
+	page.SideBlocks = []backoffice.Block{buildPersonalDetails(request, applicant)}
 	if applicant.Status == api.CustomerStatusPendingReview {
-		page.SideBlocks = buildApplicationForms(applicant)
+		page.SideBlocks = append(page.SideBlocks, buildApplicationForms(applicant)...)
 	}
 	return page, nil
 }
