@@ -7,9 +7,9 @@ import { ListSkeleton, SkeletonBlock } from '../../components/Skeleton';
 import { countDaysFromToday, formatDate } from '../../utils/dates';
 import { formatPrice } from '../../utils/formatNumber';
 
-const MAX_AXIS_INTERVAL_COUNT = 4;
+const MAX_AXIS_INTERVAL_COUNT = 3;
 // Over a shorter span, month names on the axis would repeat.
-const MIN_MONTH_AXIS_DAY_COUNT = 150;
+const MIN_MONTH_AXIS_DAY_COUNT = 120;
 
 function listAxisLabels(points) {
   const formatName = -countDaysFromToday(points[0].date) < MIN_MONTH_AXIS_DAY_COUNT ? 'dayMonth' : 'month';

@@ -38,15 +38,11 @@ export function OrderReviewScreen({ navigation, route }) {
       mutation={mutation}
       isConfirmDisabled={requiresAcknowledgement && !isRiskAcknowledged}
     >
+      {preview.requiresAcknowledgement && (
+        <SuitabilityWarning product={product} investorProfile={preview.investorProfile} />
+      )}
       {requiresAcknowledgement && (
-        <>
-          <SuitabilityWarning product={product} investorProfile={preview.investorProfile} />
-          <Checkbox
-            label={t('order.acknowledgeRisk')}
-            isChecked={isRiskAcknowledged}
-            onChange={setIsRiskAcknowledged}
-          />
-        </>
+        <Checkbox label={t('order.acknowledgeRisk')} isChecked={isRiskAcknowledged} onChange={setIsRiskAcknowledged} />
       )}
       {execution.releaseDate && (
         <Notice

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChartHeadline } from './ChartHeadline';
-import { formatUnitPrice, translateForProduct } from './describeProduct';
+import { formatReturnPct, formatUnitPrice, translateForProduct } from './describeProduct';
 import { HistoryChart } from './HistoryChart';
 import { LargeFigure } from '../../components/Amount';
 import { formatDate } from '../../utils/dates';
-import { formatPct } from '../../utils/formatNumber';
+import { formatPct, getSeparators } from '../../utils/formatNumber';
 
 /** A product's yield or last price, or its price on the date under the finger. */
 export function PriceChart({ product, history }) {
@@ -13,7 +13,7 @@ export function PriceChart({ product, history }) {
   const { cdiPct, yearReturnPct } = product;
   const returnProps = yearReturnPct
     ? {
-        change: { value: yearReturnPct, text: formatPct(yearReturnPct, { showPlusSign: true }) },
+        change: { value: yearReturnPct, text: formatReturnPct(yearReturnPct) },
         caption: t('product.inTwelveMonths'),
       }
     : { caption: t('product.noYearReturn') };
@@ -25,7 +25,7 @@ export function PriceChart({ product, history }) {
           label={translateForProduct(product, 'product.unitPrice')}
           caption={t('investment.onDate', { date: formatDate(selectedPoint.date) })}
         >
-          <LargeFigure value={formatUnitPrice(product, selectedPoint.value)} />
+          <LargePrice product={product} unitPrice={selectedPoint.value} />
         </ChartHeadline>
       );
     }
@@ -38,10 +38,15 @@ export function PriceChart({ product, history }) {
         label={t('product.priceAt', { time: formatDate(product.pricedAt, 'dayMonthTime') })}
         {...returnProps}
       >
-        <LargeFigure value={formatUnitPrice(product, product.unitPrice)} />
+        <LargePrice product={product} unitPrice={product.unitPrice} />
       </ChartHeadline>
     );
   }
 
   return <HistoryChart history={history} renderHeadline={renderHeadline} />;
+}
+
+function LargePrice({ product, unitPrice }) {
+  const { currency } = getSeparators();
+  return <LargeFigure prefix={currency} value={formatUnitPrice(product, unitPrice).slice(currency.length)} />;
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import {
   describeCdiYield,
   describeRiskWith,
+  formatReturnPct,
   formatUnitPrice,
   getChangeColor,
   getProductRowProps,
@@ -15,7 +16,7 @@ import { KeyFigures } from '../../components/KeyFigures';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Stack';
 import { spacing } from '../../constants/theme';
-import { formatCents, formatPct } from '../../utils/formatNumber';
+import { formatCents } from '../../utils/formatNumber';
 
 function getMainFigure(product) {
   if (product.cdiPct) {
@@ -24,7 +25,7 @@ function getMainFigure(product) {
   if (product.yearReturnPct) {
     return {
       label: i18next.t('product.yearReturn'),
-      value: formatPct(product.yearReturnPct, { showPlusSign: true }),
+      value: formatReturnPct(product.yearReturnPct),
       color: getChangeColor(product.yearReturnPct),
     };
   }

@@ -34,7 +34,7 @@ export function describeCdiYield(product) {
   return i18next.t('investment.cdiYield', { pct: formatPct(product.cdiPct) });
 }
 
-/** Fixed income has no form: its units mean nothing to the customer. */
+/** Only for funds and stocks: the units of fixed income mean nothing to the customer. */
 export function formatQuantity(product, quantity) {
   return i18next.t(`investment.quantity.${product.type}`, {
     count: Number(quantity),
@@ -44,6 +44,10 @@ export function formatQuantity(product, quantity) {
 
 export function formatUnitPrice(product, unitPrice) {
   return formatPrice(unitPrice, product.type === 'fund' ? 4 : 2);
+}
+
+export function formatReturnPct(returnPct) {
+  return formatPct(returnPct, { minDecimals: 2, showPlusSign: true });
 }
 
 export function getChangeColor(change) {
