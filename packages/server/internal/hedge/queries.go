@@ -24,11 +24,12 @@ type ExpectedSettlement struct {
 }
 
 // ListOpenRequests returns a customer's requests that wait for a quote, hold one or can be quoted
-// again, and their accepted contracts, by maturity. Request.GetStatus tells them apart.
+// again, and their accepted contracts: quoted and expired ones first, then by maturity.
+// Request.GetStatus tells them apart.
 func (s *Service) ListOpenRequests(ctx context.Context, customerID uuid.UUID) ([]Request, error) {
 	return findRequests(selectCustomerRequests(s.DB.WithContext(ctx), customerID).
 		Where("status IN ('requested', 'accepted') OR (status = 'quoted' AND fixing_date >= ?)", calendar.GetDate(s.Clock.Now())).
-		Order("maturity, id"))
+		Order("status = 'quoted' DESC, maturity, id"))
 }
 
 // ListExpectedSettlements returns one estimate per accepted contract of a customer, by maturity.

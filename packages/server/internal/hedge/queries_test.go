@@ -28,7 +28,7 @@ func TestOverviewListsOnlyOpenRequests(t *testing.T) {
 	h.Clock.AdvanceTime(time.Hour)
 	h.createQuotedRequest(cattleSale, "387")
 
-	assert.Equal(t, []api.HedgeStatus{"requested", "accepted", "expired", "quoted"}, h.listOpenStatuses())
+	assert.Equal(t, []api.HedgeStatus{"expired", "quoted", "requested", "accepted"}, h.listOpenStatuses())
 }
 
 func TestOverviewOmitsAnExpiredRequestAfterItsFixingDate(t *testing.T) {

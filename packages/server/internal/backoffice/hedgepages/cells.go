@@ -48,10 +48,14 @@ func newPriceCell(request *backoffice.Request, symbol api.MarketSymbol, price de
 	return request.NewNumberCell(price.Round(int32(decimalCount)), decimalCount)
 }
 
+func newMissingPriceCell(request *backoffice.Request) backoffice.Cell {
+	return backoffice.Cell{Text: "—", Note: request.Translate("backoffice.reference_prices.none")}
+}
+
 func newLatestPriceCell(request *backoffice.Request, symbol api.MarketSymbol, prices marketdata.LatestPrices) backoffice.Cell {
 	latest, isStored := prices[symbol]
 	if !isStored {
-		return backoffice.Cell{Text: "—", Note: request.Translate("backoffice.reference_prices.none")}
+		return newMissingPriceCell(request)
 	}
 	cell := newPriceCell(request, symbol, latest.Price)
 	cell.Note = request.Language.FormatDate(latest.Date)

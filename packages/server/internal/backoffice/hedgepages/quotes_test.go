@@ -64,7 +64,7 @@ func TestRequestPageShowsTheExposureAtTheReferencePrice(t *testing.T) {
 
 	page := server.CreateStaff(staff.RoleAdvisor).GetPage(createCattleRequest(customer))
 
-	assert.Contains(t, page.Text, "Reference price (R$) 380.00 7 Jan 2027 Open exposure R$1,548,000.00 Result today: R$28,000.00")
+	assert.Contains(t, page.Text, "Reference price (R$) 380.00 7 Jan 2027 Value at that price R$1,520,000.00 Open exposure R$1,548,000.00 Result today: R$28,000.00")
 }
 
 func TestRequestPageShowsASettledResult(t *testing.T) {

@@ -78,9 +78,18 @@ func buildExposureFigures(request *backoffice.Request, view requestView) backoff
 	}
 	return backoffice.Figures{Items: []backoffice.Item{
 		{LabelID: "backoffice.hedges.reference_price", Value: newLatestPriceCell(request, view.hedgeRequest.Underlying, view.prices)},
+		{LabelID: "backoffice.hedges.reference_value", Value: newReferenceValueCell(request, view)},
 		{LabelID: "backoffice.hedges.exposure", Value: exposure},
 		{LabelID: "backoffice.hedges.balance", Value: balance},
 	}}
+}
+
+func newReferenceValueCell(request *backoffice.Request, view requestView) backoffice.Cell {
+	latest, isStored := view.prices[view.hedgeRequest.Underlying]
+	if !isStored {
+		return newMissingPriceCell(request)
+	}
+	return request.NewAmountCell(view.hedgeRequest.CalculateValueCents(latest.Price))
 }
 
 func listTermItems(request *backoffice.Request, view requestView) []backoffice.Item {
