@@ -1,3 +1,4 @@
+const { API_URL } = require('../support/environment');
 const { expect, test } = require('../support/fixtures');
 const {
   approveRecovery,
@@ -35,6 +36,14 @@ test('recovery on the new phone', async ({ app, backOffice, dev, page }) => {
   await app.pressButton(t('welcome.viewRecovery'));
   await expect(app.getText(t('recovery.approved.title'))).toBeVisible();
   await captureScreen(page, 'recovery-6-approved');
+
+  await page.route(`${API_URL}/recoveries/progress`, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { status: 'expired' } }),
+  );
+  await app.pressButton(t('common.back'));
+  await app.pressButton(t('welcome.viewRecovery'));
+  await expect(app.getText(t('recovery.expired.title'))).toBeVisible();
+  await captureScreen(page, 'recovery-6-expired');
 });
 
 test('recovery seen from a signed-in phone', async ({ app, dev, page }) => {

@@ -47,7 +47,7 @@ func readUpload(reader *multipart.Reader) (*form, error) {
 	upload := newForm(map[string]string{})
 	for {
 		part, err := reader.NextPart()
-		if err == io.EOF { // A wrapped io.EOF is a truncated body.
+		if err == io.EOF { //nolint:errorlint // A wrapped io.EOF is a truncated body.
 			return upload, document.ValidatePhoto(upload.photo)
 		}
 		if err != nil {

@@ -58,6 +58,19 @@ func TestBlockingCallsEachPaymentCancellerInOrder(t *testing.T) {
 	assert.Equal(t, []cancellation{{"first", holder.AccountID}, {"second", holder.AccountID}}, *calls)
 }
 
+func TestBlockingRefundsAScheduledWire(t *testing.T) {
+	server := apitest.NewServer(t)
+	holder := server.CreateCustomer(apitest.WithBalanceCents(500_00))
+	server.SetTime("2027-01-08 18:00")
+	holder.PostConfirmed("/transfers", apitest.Object{"type": "ted", "amountCents": 200_00, "wireAccount": apitest.Object{
+		"name": "Sementes Horizonte", "taxId": "12345678000195", "bankCode": "001", "branch": "1492", "accountNumber": "20871-4",
+	}}).RequireSuccess()
+
+	submitDecision(server, holder, "customer.block").RequireRedirect()
+
+	assert.Equal(t, int64(500_00), holder.GetBalanceCents())
+}
+
 func TestBlockedCustomerCannotReadTheReason(t *testing.T) {
 	server := apitest.NewServer(t)
 	holder := server.CreateCustomer()

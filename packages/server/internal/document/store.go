@@ -48,7 +48,7 @@ func (s Store) WriteDocument(id uuid.UUID, content []byte) error {
 	if err != nil {
 		return fmt.Errorf("create document id=%s: %w", id, err)
 	}
-	_, err = file.Write(s.aead.Seal(nil, nil, content, id[:]))
+	_, err = file.Write(s.aead.Seal(nil, nil, content, id[:])) //nolint:gosec // The AEAD generates its own nonce.
 	if err = errors.Join(err, file.Sync(), file.Close()); err != nil {
 		return errors.Join(fmt.Errorf("write document id=%s: %w", id, err), s.DeleteDocument(id))
 	}
