@@ -6,10 +6,15 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"porteira/server/internal/api"
 	"porteira/server/internal/apitest"
+	"porteira/server/internal/calendar"
+	"porteira/server/internal/insurance"
 )
+
+var allStatuses = []api.InsuranceStatus{"draft", "submitted", "quoted", "accepted", "issued", "declined"}
 
 type operation struct {
 	name            string
@@ -51,7 +56,7 @@ var advisorOperations = []operation{
 func TestIllegalStatusChangesAreRefused(t *testing.T) {
 	s := startScenario(t)
 
-	for _, status := range []api.InsuranceStatus{"draft", "submitted", "quoted", "accepted", "issued", "declined"} {
+	for _, status := range allStatuses {
 		proposal := s.createCropProposal(status)
 		for _, operation := range slices.Concat(customerOperations, advisorOperations) {
 			if slices.Contains(operation.allowedStatuses, status) {
@@ -138,4 +143,28 @@ func TestHistoryKeepsClosedProposalsNewestFirst(t *testing.T) {
 	items := apitest.DecodeBody[api.InsuranceProposalPage](s.customer.Get("/insurance/proposals")).Items
 
 	assert.Equal(t, []api.InsuranceStatus{"issued", "declined"}, []api.InsuranceStatus{items[0].Status, items[1].Status})
+}
+
+func TestListOpenProposalsReturnsThoseInProgress(t *testing.T) {
+	s := startScenario(t)
+	for _, status := range allStatuses {
+		s.createCropProposal(status)
+	}
+
+	proposals, err := insurance.ListOpenProposals(s.server.DB, s.customer.ID)
+
+	require.NoError(t, err)
+	var labelIDs []string
+	for _, proposal := range proposals {
+		labelIDs = append(labelIDs, proposal.GetStatusLabelID(calendar.NewDate(2027, 1, 19)))
+	}
+	assert.Equal(t, []string{"insurance.status.accepted", "insurance.status.quote_expired", "insurance.status.submitted"}, labelIDs)
+}
+
+func TestOverviewGivesAnUnquotedProposalNoPremium(t *testing.T) {
+	s := startScenario(t)
+	s.createCropProposal("submitted")
+	s.createCropProposal("quoted")
+
+	assert.Nil(t, s.getOverview().Proposals[1].PremiumCents)
 }

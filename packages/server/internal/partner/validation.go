@@ -34,9 +34,11 @@ func (p *Partner) normalizeFields() (err error) {
 	if isAuctionHouse && p.TaxID == "" {
 		fieldErrors["taxId"] = locale.NewMessage("field.required")
 	}
-	switch key, err := pix.ParseStoredKey(p.PixKey); {
+	switch key, err := pix.ParseKey(p.PixKey); {
 	case err == nil:
 		p.PixKey = key.Value
+	case errors.Is(err, pix.ErrAmbiguousKey):
+		fieldErrors["pixKey"] = locale.NewMessage("field.partner_pix_key_ambiguous")
 	case !errors.Is(err, pix.ErrEmptyKey):
 		fieldErrors["pixKey"] = locale.NewMessage("field.partner_pix_key_invalid")
 	case isAuctionHouse:

@@ -3,6 +3,7 @@ package partnerpages
 import (
 	"porteira/server/internal/backoffice"
 	"porteira/server/internal/partner"
+	"porteira/server/internal/pix"
 	"porteira/server/internal/taxid"
 )
 
@@ -52,8 +53,16 @@ func listFields(request *backoffice.Request, values partner.Partner) []backoffic
 		{Name: "region", LabelID: "backoffice.partners.region", Type: backoffice.FieldTypeSelect, Options: regionOptions, Value: values.Region},
 		{Name: "websiteUrl", LabelID: "backoffice.partners.website", HintID: "backoffice.partners.website_hint", Value: values.WebsiteURL},
 		{Name: "taxId", LabelID: "backoffice.tax_id", HintID: "backoffice.partners.tax_id_hint", Value: taxid.Format(values.TaxID)},
-		{Name: "pixKey", LabelID: "backoffice.partners.pix_key", HintID: "backoffice.partners.pix_key_hint", Value: values.PixKey},
+		{Name: "pixKey", LabelID: "backoffice.partners.pix_key", HintID: "backoffice.partners.pix_key_hint", Value: formatPixKey(values.PixKey)},
 	}
+}
+
+// formatPixKey punctuates a tax ID, so that saving the form again cannot read a CPF as a phone number.
+func formatPixKey(storedKey string) string {
+	if key, err := pix.ParseStoredKey(storedKey); err == nil && key.Type == pix.KeyTypeTaxID {
+		return taxid.Format(key.Value)
+	}
+	return storedKey
 }
 
 func readPartner(form *backoffice.FormValues) partner.Partner {

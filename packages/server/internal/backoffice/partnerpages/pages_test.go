@@ -62,6 +62,7 @@ func TestPartnerFormExplainsAnInvalidField(t *testing.T) {
 		{"taxId", "12.345.678/0001-96", "This CPF or CNPJ is not valid."},
 		{"pixKey", "", "Fill in this field."},
 		{"pixKey", "12345", "Enter a CPF, CNPJ, mobile number, e-mail or random key."},
+		{"pixKey", "65999900026", "This can be a CPF or a mobile number."},
 		{"region", "Atlântida", "This value is not valid."},
 	} {
 		page := operator.SubmitForm("/partners", "partner.create", buildPartnerFields(apitest.Fields{testCase.name: testCase.value}))
@@ -82,6 +83,15 @@ func TestPixKeyIsStoredInItsNormalForm(t *testing.T) {
 	updated := updateNewPartner(apitest.NewServer(t), apitest.Fields{"pixKey": "(66) 99900-0142"})
 
 	assert.Equal(t, "+5566999000142", updated.PixKey)
+}
+
+func TestPartnerPagePunctuatesACPFKey(t *testing.T) {
+	server := apitest.NewServer(t)
+	updated := updateNewPartner(server, apitest.Fields{"pixKey": "659.999.000-26"})
+
+	page := server.CreateStaff(staff.RoleOperator).GetPage("/partners/" + updated.ID.String())
+
+	assert.Contains(t, string(page.Body), `value="659.999.000-26"`)
 }
 
 func TestInactivePartnerIsHiddenFromTheApp(t *testing.T) {
