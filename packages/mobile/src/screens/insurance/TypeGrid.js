@@ -35,6 +35,13 @@ export function TypeGrid({ types }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { padding: CELL_PADDING },
-  tile: { alignItems: 'center', gap: 6, paddingHorizontal: 0, paddingVertical: spacing.md + 2 },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md + 2,
+  },
   label: { fontSize: 14 },
 });

@@ -26,7 +26,7 @@ export function PartnerFilters({ partners, filter, onChange }) {
   ];
 
   return (
-    <Column>
+    <Column gap="xs">
       <Chips options={kindOptions} value={filter.kind} onChange={(kind) => onChange({ ...filter, kind })} />
       <Row>
         <Chip
