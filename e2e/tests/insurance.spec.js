@@ -41,7 +41,7 @@ test('a crop proposal becomes a policy through the back office', async ({ app, b
   await backOffice.submitForm('Issue policy');
 
   await app.pressButton('Back');
-  await app.pressButton(/Soybeans · 1,250\.5 ha.*In force/);
+  await app.pressButton(/Soybeans · 1,250\.5\sha.*In force/);
   await expect(app.getText('AP-2210.7731')).toBeVisible();
 });
 

@@ -29,7 +29,7 @@ func (p Proposal) FormatFields(ctx context.Context) []FormattedField {
 	municipality, _ := referencedata.FindMunicipality(fields.MunicipalityCode)
 	values := map[string]string{
 		"crop":               locale.NewMessage("insurance.crop." + string(fields.Crop)).Translate(ctx),
-		"hectares":           language.FormatNumber(fields.Hectares, 0) + " ha",
+		"hectares":           language.FormatNumber(fields.Hectares, 0) + "\u00a0ha",
 		"municipalityCode":   municipality.Name + ", " + municipality.StateCode,
 		"headCount":          language.FormatNumber(decimal.NewFromInt(int64(fields.HeadCount)), 0),
 		"averageValueCents":  language.FormatCents(fields.AverageValueCents),

@@ -66,7 +66,7 @@ func TestHomeShowsAQuoteThatWaitsForTheCustomer(t *testing.T) {
 	proposal := s.createCropProposal("quoted")
 
 	assert.Equal(t, []api.ActionItem{{
-		Category: "insurance", Tone: "accent", Title: "Insurance quote ready", Subtitle: "Soybeans · 420 ha · until 18 Jan 2027",
+		Category: "insurance", Tone: "accent", Title: "Insurance quote ready", Subtitle: "Soybeans · 420\u00a0ha · until 18 Jan 2027",
 		Link: "insurance/proposals/" + proposal.ID.String(),
 	}}, s.listActionItems())
 }
@@ -131,9 +131,9 @@ func TestPolicyHasThreeExpiryReminders(t *testing.T) {
 	s.createCropProposal("issued")
 
 	assert.Equal(t, []string{
-		"6 Jun 2027, 09:00: Soybeans · 420 ha: cover ends on 6 Jul 2027. Ask for a renewal.",
-		"29 Jun 2027, 09:00: Soybeans · 420 ha: cover ends on 6 Jul 2027. Ask for a renewal.",
-		"6 Jul 2027, 09:00: Soybeans · 420 ha: cover ends on 6 Jul 2027. Ask for a renewal.",
+		"6 Jun 2027, 09:00: Soybeans · 420\u00a0ha: cover ends on 6 Jul 2027. Ask for a renewal.",
+		"29 Jun 2027, 09:00: Soybeans · 420\u00a0ha: cover ends on 6 Jul 2027. Ask for a renewal.",
+		"6 Jul 2027, 09:00: Soybeans · 420\u00a0ha: cover ends on 6 Jul 2027. Ask for a renewal.",
 	}, s.listReminders())
 }
 
@@ -159,5 +159,5 @@ func TestQuoteHasAReminderOnItsLastDay(t *testing.T) {
 
 	s.createCropProposal("quoted")
 
-	assert.Equal(t, []string{"18 Jan 2027, 09:00: Soybeans · 420 ha: the quote is valid until 18 Jan 2027."}, s.listReminders())
+	assert.Equal(t, []string{"18 Jan 2027, 09:00: Soybeans · 420\u00a0ha: the quote is valid until 18 Jan 2027."}, s.listReminders())
 }

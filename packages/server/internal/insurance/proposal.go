@@ -46,7 +46,7 @@ type Proposal struct {
 
 	// HasRenewal means that a proposal to renew this one has been submitted and not declined.
 	HasRenewal bool              `gorm:"->"`
-	Quote      *Quote            `gorm:"->"`
+	Quote      Quote             `gorm:"->"`
 	Claims     []Claim           `gorm:"->"`
 	Customer   customer.Customer `gorm:"->"`
 }

@@ -32,6 +32,11 @@ type Quote struct {
 // TableName implements GORM's schema.Tabler.
 func (Quote) TableName() string { return "insurance_quotes" }
 
+// HasQuote reports whether p.Quote is a stored quote, not the zero value.
+func (p Proposal) HasQuote() bool {
+	return p.Quote.ID != uuid.Nil
+}
+
 // IsQuoteExpired reports whether the customer let the quote's last day pass.
 func (p Proposal) IsQuoteExpired(today calendar.Date) bool {
 	return p.Status == api.InsuranceStatusQuoted && today.After(p.Quote.ValidUntil)

@@ -31,7 +31,7 @@ func (p Proposal) ToResponse(ctx context.Context, today calendar.Date) api.Insur
 		label := locale.NewMessage(field.GetLabelID()).Translate(ctx)
 		response.FieldRows = append(response.FieldRows, api.InsuranceFieldRow{Label: label, Value: field.Value})
 	}
-	if p.Quote != nil {
+	if p.HasQuote() {
 		response.PremiumCents, response.Quote = &p.Quote.PremiumCents, p.toQuoteResponse(today)
 	}
 	if p.Status == api.InsuranceStatusIssued {

@@ -20,7 +20,7 @@ func TestEachTypeGoesFromFormToIssuedPolicy(t *testing.T) {
 		fields        apitest.Object
 		expectedTitle string
 	}{
-		{"crop", cropFields, "Soybeans · 1,250.5 ha"},
+		{"crop", cropFields, "Soybeans · 1,250.5\u00a0ha"},
 		{"livestock", apitest.Object{"headCount": 380, "averageValueCents": 4_200_00}, "Herd · 380 head"},
 		{"machinery", apitest.Object{"model": "Trator", "year": 2028, "valueCents": 540_000_00}, "Trator · 2028"},
 		{"transport", apitest.Object{"cargoValueCents": 780_000_00, "route": "Sorriso a Santos"}, "Sorriso a Santos"},
@@ -95,7 +95,7 @@ func TestFieldsAreFormattedInTheReadersLanguage(t *testing.T) {
 
 	assert.Equal(t, []api.InsuranceFieldRow{
 		{Label: "Cultura", Value: "Soja"},
-		{Label: "Área plantada", Value: "1.250,5 ha"},
+		{Label: "Área plantada", Value: "1.250,5\u00a0ha"},
 		{Label: "Município", Value: "São Félix do Xingu, PA"},
 	}, proposal.FieldRows)
 }

@@ -55,8 +55,8 @@ func buildQuoteForm(request *backoffice.Request, proposal insurance.Proposal) ba
 	today := calendar.GetDate(request.Now)
 	titleID := "backoffice.insurance.quote"
 	quote := insurance.Quote{StartDate: today, EndDate: today.AddMonths(defaultCoverMonthCount).AddDays(-1), ValidUntil: today.AddDays(defaultValidityDayCount)}
-	if proposal.Quote != nil {
-		titleID, quote = "backoffice.insurance.replace_quote", *proposal.Quote
+	if proposal.HasQuote() {
+		titleID, quote = "backoffice.insurance.replace_quote", proposal.Quote
 	}
 	return backoffice.Form{Action: "insurance.quote", TitleID: titleID, SubmitID: "backoffice.insurance.send_quote", Fields: []backoffice.Field{
 		{Name: "insurer", LabelID: "backoffice.insurance.insurer", Value: quote.Insurer},

@@ -31,7 +31,7 @@ func listStatusBlocks(request *backoffice.Request, proposal insurance.Proposal) 
 	if proposal.DeclineReason != "" {
 		blocks = append(blocks, backoffice.Notice{Tone: backoffice.ToneNegative, Text: proposal.DeclineReason})
 	}
-	if proposal.Quote != nil {
+	if proposal.HasQuote() {
 		blocks = append(blocks, buildTermsDetails(request, proposal))
 	}
 	switch proposal.Status {
