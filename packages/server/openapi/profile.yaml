@@ -176,7 +176,6 @@ components:
           phone,
           activity,
           createdAt,
-          institution,
           branch,
           accountNumber,
           nightLimitCents,
@@ -193,7 +192,6 @@ components:
         activity: { $ref: '#/components/schemas/Activity' }
         investorProfile: { $ref: '#/components/schemas/InvestorProfile' }
         createdAt: { type: string, format: date-time }
-        institution: { type: string }
         branch: { type: string }
         accountNumber: { type: string }
         nightLimitCents: { $ref: '#/components/schemas/Cents' }
@@ -209,7 +207,6 @@ components:
         activity: mixed
         investorProfile: moderate
         createdAt: '2025-12-04T11:00:00Z'
-        institution: Porteira
         branch: '0001'
         accountNumber: 100001-2
         nightLimitCents: 100000

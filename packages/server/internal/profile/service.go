@@ -43,7 +43,6 @@ func (s *Service) GetProfile(db *gorm.DB, principal auth.Principal) (api.Profile
 		Activity:        holder.Activity,
 		InvestorProfile: database.GetValueOrZero(holder.InvestorProfile),
 		CreatedAt:       holder.CreatedAt,
-		Institution:     ledger.InstitutionName,
 		Branch:          account.Branch,
 		AccountNumber:   account.Number,
 		NightLimitCents: account.GetNightLimitCents(now),
