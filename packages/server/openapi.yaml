@@ -3367,7 +3367,7 @@ components:
         isCurrent: {type: boolean}
     Profile:
       type: object
-      required: [legalName, taxId, kind, birthDate, phone, activity, createdAt, institution, branch, accountNumber, nightLimitCents, passkeys, devices]
+      required: [legalName, taxId, kind, birthDate, phone, activity, createdAt, branch, accountNumber, nightLimitCents, passkeys, devices]
       properties:
         legalName: {type: string}
         taxId: {type: string}
@@ -3378,7 +3378,6 @@ components:
         activity: {$ref: '#/components/schemas/Activity'}
         investorProfile: {$ref: '#/components/schemas/InvestorProfile'}
         createdAt: {type: string, format: date-time}
-        institution: {type: string}
         branch: {type: string}
         accountNumber: {type: string}
         nightLimitCents: {$ref: '#/components/schemas/Cents'}
@@ -3394,7 +3393,6 @@ components:
         activity: mixed
         investorProfile: moderate
         createdAt: '2025-12-04T11:00:00Z'
-        institution: Porteira
         branch: '0001'
         accountNumber: 100001-2
         nightLimitCents: 100000

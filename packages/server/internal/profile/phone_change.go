@@ -15,7 +15,6 @@ import (
 	"porteira/server/internal/locale"
 	"porteira/server/internal/payment"
 	"porteira/server/internal/phone"
-	"porteira/server/internal/pix"
 )
 
 // Refusals of a phone change.
@@ -109,11 +108,11 @@ func (s *Service) ApprovePhoneChange(tx *gorm.DB, changeID uuid.UUID) error {
 	if err := tx.Model(&customer.Customer{ID: change.CustomerID}).Update("phone", change.NewPhone).Error; err != nil {
 		return fmt.Errorf("update phone customerID=%s: %w", change.CustomerID, err)
 	}
-	deletion := tx.Where("account_id = ? AND type = ?", change.AccountID, pix.KeyTypePhone).Delete(&payment.PixKey{})
-	if deletion.Error != nil {
-		return fmt.Errorf("delete phone pix key accountID=%s: %w", change.AccountID, deletion.Error)
+	wasKeyDeleted, err := payment.DeletePhoneKey(tx, change.AccountID)
+	if err != nil {
+		return err
 	}
-	if deletion.RowsAffected > 0 {
+	if wasKeyDeleted {
 		return notifyPhoneChange(tx, change, "notification.phone_change_approved_key_deleted")
 	}
 	return notifyPhoneChange(tx, change, "notification.phone_change_approved")
