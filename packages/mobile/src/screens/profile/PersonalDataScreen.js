@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActivitySheet, ACTIVITY_ICONS } from './ActivitySheet';
+import { ActivitySheet } from './ActivitySheet';
 import { PhoneChangeNotice } from './PhoneChangeNotice';
 import { RowAction } from './RowAction';
 import { useProfileQuery } from './useProfile';
 import { ListCard } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
+import { ACTIVITY_ICONS } from '../../components/form/ActivityField';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -43,8 +44,8 @@ export function PersonalDataScreen({ navigation }) {
               />
               <ListRow
                 icon={ACTIVITY_ICONS[profile.activity]}
-                title={t(`profile.activities.${profile.activity}`)}
-                subtitle={t('profile.activity.label')}
+                title={t(`onboarding.activities.${profile.activity}`)}
+                subtitle={t('onboarding.activity.label')}
                 trailing={
                   <RowAction
                     icon="create-outline"
