@@ -12,7 +12,7 @@ test('statement', async ({ app, page }) => {
   await openStatement(app, seededLogins.rancher);
   await captureScreen(page, 'statement-1-list');
   await app.pressButton(t('statement.periodButton', { name: t('statement.periods.last30Days') }));
-  await app.getButton(t('statement.applyPeriod')).hover();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'statement-2-period');
   await app.chooseOption(t('statement.periods.last90Days'));
   await app.pressButton(t('common.search'));

@@ -1,6 +1,15 @@
+const { createStaticPix } = require('pix-utils');
+
 const { createBill, enterBill } = require('../support/billFlow');
 const { API_URL } = require('../support/environment');
 const { expect, test } = require('../support/fixtures');
+
+async function scanCode(app, code) {
+  await app.pressButton('Pay');
+  await app.pressButton(/Scan with the camera/);
+  await app.pressButton('Open camera');
+  await app.fillField('Simulated camera', code);
+}
 
 test.beforeEach(async ({ app, dev }) => {
   await app.signIn(await dev.createCustomer({ balanceCents: 5_000_00 }));
@@ -17,13 +26,24 @@ test('a late bill is paid with its fine and interest', async ({ app, dev }) => {
 
 test('a scanned barcode opens the review of its bill', async ({ app, dev }) => {
   const { barcode } = await createBill(dev);
-  await app.pressButton('Pay');
-  await app.pressButton(/Scan with the camera/);
-  await app.pressButton('Open camera');
 
-  await app.fillField('Simulated camera', barcode);
+  await scanCode(app, barcode);
 
   await expect(app.getText('Nutrição Campo Bom')).toBeVisible();
+});
+
+test('a scanned BR Code continues as a Pix to the holder of its key', async ({ app, dev }) => {
+  const { taxId } = await dev.createCustomer({ legalName: 'Carlos Menezes' });
+  const pix = createStaticPix({
+    pixKey: taxId,
+    merchantName: 'Carlos',
+    merchantCity: 'Sorriso',
+    transactionAmount: 120.5,
+  });
+
+  await scanCode(app, pix.toBRCode());
+
+  await expect(app.getText('Carlos Menezes')).toBeVisible();
 });
 
 test('a pasted bill with no amount is paid for the typed amount', async ({ app, context, dev, page }) => {

@@ -38,6 +38,19 @@ test('a search without accents lists only the matching transactions', async ({ a
   await expect(app.getButton(/ · \d\d:\d\d /)).toHaveText([/Frigorífico Vale Azul/]);
 });
 
+test('a day picked on the calendar becomes the period', async ({ app, dev, page }) => {
+  await openStatement(app, dev, 1);
+  const pastDate = new Date(Date.now() - 25 * 24 * 60 * 60_000);
+  await app.pressButton('Period: 30 days');
+
+  await page
+    .getByTestId(`react-native-paper-dates-day-${pastDate.getFullYear()}-${pastDate.getMonth()}-${pastDate.getDate()}`)
+    .click();
+  await app.pressButton('Use this period');
+
+  await expect(app.getText('No transactions in this period')).toBeVisible();
+});
+
 test('an exported CSV starts with a byte order mark and its header', async ({ app, dev }) => {
   await openStatement(app, dev, 1);
   await app.pressButton('Export statement');

@@ -29,5 +29,11 @@ export const fakeScanner = {
 };
 
 const styles = StyleSheet.create({
-  camera: { width: '100%', backgroundColor: colors.surfaceRaised, fontFamily: fonts.regular, textAlign: 'center' },
+  camera: {
+    width: '100%',
+    backgroundColor: colors.surfaceRaised,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    textAlign: 'center',
+  },
 });

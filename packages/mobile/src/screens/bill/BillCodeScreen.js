@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatBillLine, resolvePaymentRoute } from './paymentCode';
 import { ListCard } from '../../components/Card';
@@ -35,6 +36,22 @@ export function BillCodeScreen({ navigation }) {
   return (
     <Screen title={t('bill.title')} footer={<SubmitAction action={submit} label={t('common.continue')} />}>
       <StepHeading title={t('bill.codeQuestion')} />
+      <TextField
+        control={form.control}
+        name="digitableLine"
+        label={t('bill.line')}
+        hint={t('bill.lineHint')}
+        placeholder={t('bill.linePlaceholder')}
+        rules={{ required: t('bill.lineRequired') }}
+        formatText={formatBillLine}
+        multiline
+        autoCorrect={false}
+        keyboardType="number-pad"
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        onSubmitEditing={submit.run}
+        style={styles.line}
+      />
       <ListCard>
         <ListRow
           icon="scan-outline"
@@ -51,22 +68,10 @@ export function BillCodeScreen({ navigation }) {
           onPress={pasteCode}
         />
       </ListCard>
-      <TextField
-        control={form.control}
-        name="digitableLine"
-        label={t('bill.line')}
-        hint={t('bill.lineHint')}
-        placeholder={t('bill.linePlaceholder')}
-        rules={{ required: t('bill.lineRequired') }}
-        formatText={formatBillLine}
-        icon="barcode-outline"
-        multiline
-        autoCorrect={false}
-        keyboardType="number-pad"
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        onSubmitEditing={submit.run}
-      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { fontSize: 18, lineHeight: 26 },
+});

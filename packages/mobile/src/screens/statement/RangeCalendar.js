@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { Calendar } from 'react-native-paper-dates';
 
 import { fonts, spacing, themes, typography } from '../../constants/theme';
@@ -8,6 +8,8 @@ import { useTheme } from '../../hooks/useTheme';
 import { getToday, toBrasiliaDate } from '../../utils/dates';
 
 const HISTORY_YEAR_COUNT = 10;
+// In range mode the only icon is a transparent one, which a screen reader would still reach.
+const PAPER_SETTINGS = { icon: () => null };
 
 function buildPaperTheme(baseTheme, { colors }) {
   return {
@@ -43,8 +45,8 @@ export function RangeCalendar({ range, onChange }) {
   const today = toBrasiliaDate(getToday());
 
   return (
-    <ThemeProvider theme={isDark ? DARK_PAPER_THEME : LIGHT_PAPER_THEME}>
-      <View style={styles.calendar}>
+    <View style={styles.calendar}>
+      <PaperProvider theme={isDark ? DARK_PAPER_THEME : LIGHT_PAPER_THEME} settings={PAPER_SETTINGS}>
         <Calendar
           mode="range"
           locale={i18n.language}
@@ -55,8 +57,8 @@ export function RangeCalendar({ range, onChange }) {
           endYear={today.getFullYear()}
           onChange={onChange}
         />
-      </View>
-    </ThemeProvider>
+      </PaperProvider>
+    </View>
   );
 }
 

@@ -62,7 +62,7 @@ export function StatementList({ filter, onChoosePeriod }) {
   const firstPage = query.data;
 
   const header = (
-    <Column gap="sm">
+    <Column style={styles.header}>
       {firstPage && <StaleDataNotice query={query} />}
       <PeriodSummary period={filter.period} totals={query.items.length > 0 ? firstPage.totals : undefined} />
     </Column>
@@ -102,6 +102,7 @@ export function StatementList({ filter, onChoosePeriod }) {
 }
 
 const styles = StyleSheet.create({
+  header: { paddingTop: spacing.xs },
   dayHeading: { paddingTop: spacing.lg, paddingBottom: spacing.md },
   footer: { paddingTop: spacing.lg },
 });
