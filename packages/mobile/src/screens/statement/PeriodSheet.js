@@ -15,8 +15,8 @@ function toCalendarRange(period) {
   return { startDate: toBrasiliaDate(from), endDate: toBrasiliaDate(to) };
 }
 
-/** Chooses a preset with one tap, or a range of at most `maxDayCount` days. Mount it to open it. */
-export function PeriodSheet({ period, presets, maxDayCount, onChange, onClose }) {
+/** Chooses a preset with one tap, or a range of at most `maxDayCount` days. */
+export function PeriodSheet({ isVisible, period, presets, maxDayCount, onChange, onClose }) {
   const { t } = useTranslation();
   const [pickedRange, setPickedRange] = useState(null);
   const range = pickedRange ?? toCalendarRange(period);
@@ -25,9 +25,14 @@ export function PeriodSheet({ period, presets, maxDayCount, onChange, onClose })
   const dayCount = differenceInCalendarDays(endDate, startDate) + 1;
   const isTooLong = dayCount > maxDayCount;
 
+  function closeSheet() {
+    setPickedRange(null);
+    onClose();
+  }
+
   function applyPeriod(newPeriod) {
     onChange(newPeriod);
-    onClose();
+    closeSheet();
   }
 
   const footer = (
@@ -46,7 +51,13 @@ export function PeriodSheet({ period, presets, maxDayCount, onChange, onClose })
   );
 
   return (
-    <BottomSheet isVisible isScrollable={false} title={t('statement.period')} footer={footer} onClose={onClose}>
+    <BottomSheet
+      isVisible={isVisible}
+      isScrollable={false}
+      title={t('statement.period')}
+      footer={footer}
+      onClose={closeSheet}
+    >
       <Chips
         options={presets.map((preset) => ({ value: preset, label: getPeriodName({ preset }) }))}
         value={pickedRange ? null : period.preset}

@@ -11,6 +11,7 @@ export function StatementEmptyState({ filter, isAccountEmpty, onChoosePeriod }) 
   if (isAccountEmpty) {
     return (
       <EmptyState
+        isCompact
         icon="receipt-outline"
         title={t('home.noTransactions')}
         message={t('home.noTransactionsHint')}

@@ -52,15 +52,14 @@ export function StatementExportScreen({ route }) {
         </ListCard>
       </FieldFrame>
       <ChoiceField control={form.control} name="format" label={t('statement.export.format')} options={formatOptions} />
-      {isPeriodSheetOpen && (
-        <PeriodSheet
-          period={period}
-          presets={PERIOD_PRESETS}
-          maxDayCount={MAX_DAY_COUNT}
-          onChange={setPeriod}
-          onClose={() => setIsPeriodSheetOpen(false)}
-        />
-      )}
+      <PeriodSheet
+        isVisible={isPeriodSheetOpen}
+        period={period}
+        presets={PERIOD_PRESETS}
+        maxDayCount={MAX_DAY_COUNT}
+        onChange={setPeriod}
+        onClose={() => setIsPeriodSheetOpen(false)}
+      />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { PeriodSummary, PeriodTotalsSkeleton } from './PeriodSummary';
 import { StatementEmptyState } from './StatementEmptyState';
 import { fetchStatementPage, getStatementKey } from './statementQuery';
 import { Button } from '../../components/Button';
-import { ListCardItem } from '../../components/Card';
+import { Card, ListCardItem } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { QueryFallback, StaleDataNotice } from '../../components/QueryBoundary';
 import { useListBottomPadding, useRefreshControl } from '../../components/Screen';
@@ -74,9 +74,11 @@ export function StatementList({ filter, onChoosePeriod }) {
     </>
   );
   const placeholder = firstPage ? (
-    <StatementEmptyState filter={filter} isAccountEmpty={firstPage.isAccountEmpty} onChoosePeriod={onChoosePeriod} />
+    <Card>
+      <StatementEmptyState filter={filter} isAccountEmpty={firstPage.isAccountEmpty} onChoosePeriod={onChoosePeriod} />
+    </Card>
   ) : (
-    <QueryFallback query={query} skeleton={skeleton} />
+    <QueryFallback query={query} skeleton={skeleton} isCompact />
   );
 
   return (

@@ -65,15 +65,14 @@ export function StatementScreen({ navigation }) {
         </Chips>
       </Column>
       <StatementList key={getStatementKey(filter)} filter={filter} onChoosePeriod={() => setIsPeriodSheetOpen(true)} />
-      {isPeriodSheetOpen && (
-        <PeriodSheet
-          period={period}
-          presets={PERIOD_PRESETS}
-          maxDayCount={MAX_DAY_COUNT}
-          onChange={setPeriod}
-          onClose={() => setIsPeriodSheetOpen(false)}
-        />
-      )}
+      <PeriodSheet
+        isVisible={isPeriodSheetOpen}
+        period={period}
+        presets={PERIOD_PRESETS}
+        maxDayCount={MAX_DAY_COUNT}
+        onChange={setPeriod}
+        onClose={() => setIsPeriodSheetOpen(false)}
+      />
     </Screen>
   );
 }
