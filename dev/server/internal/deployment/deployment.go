@@ -23,6 +23,7 @@ import (
 	"porteira/server/internal/database"
 	"porteira/server/internal/database/databasetest"
 	"porteira/server/internal/document"
+	"porteira/server/internal/middleware"
 )
 
 // Deployment is a built binary and its migrated database. It must be closed.
@@ -115,6 +116,7 @@ func (d *Deployment) buildApp(ctx context.Context) (*app.App, error) {
 		SessionClock:  clock.System{},
 		SessionSecret: []byte(d.secret),
 		Domain:        auth.Domain{RelyingPartyID: fake.RelyingPartyID, Origins: []string{fake.AppOrigin}},
+		RateLimits:    middleware.RateLimits{DefaultPerMinute: 1_000, StrictPerMinute: 1_000},
 		Documents:     documents,
 		MailSender:    fake.NewMailSender(io.Discard),
 		RateSource:    fake.NewRateSource(d.Clock),
