@@ -36,6 +36,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'tests' },
+    { name: 'benchmark', testDir: 'benchmark', timeout: 600_000 },
     ...['dark', 'light'].flatMap((theme) =>
       ['pt-BR', 'en'].flatMap((locale) =>
         [PHONE, SMALL_PHONE].map((viewport) => buildScreenshotProject(theme, locale, viewport)),

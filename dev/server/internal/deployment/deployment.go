@@ -26,6 +26,8 @@ import (
 	"porteira/server/internal/middleware"
 )
 
+const ownApplicationName = "deployment"
+
 // Deployment is a built binary and its migrated database. It must be closed.
 type Deployment struct {
 	// App shares the database, to arrange and inspect data. Only App uses Clock.
@@ -79,6 +81,13 @@ func (d *Deployment) GetDatabaseURL() string {
 	return databasetest.FormatURL(d.DatabaseConfig)
 }
 
+// DropConnections ends the database connections of every running process.
+func (d *Deployment) DropConnections(ctx context.Context) error {
+	return d.App.DB.WithContext(ctx).Exec(`
+		SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+		WHERE datname = current_database() AND usename = current_user AND application_name <> ?`, ownApplicationName).Error
+}
+
 // RunCommand returns a program's output.
 func RunCommand(ctx context.Context, name string, arguments ...string) (string, error) {
 	output, err := exec.CommandContext(ctx, name, arguments...).CombinedOutput()
@@ -100,6 +109,7 @@ func (d *Deployment) buildApp(ctx context.Context) (*app.App, error) {
 	// Only these connections, which arrange data, skip the flush. The binary's commits are durable.
 	config := d.DatabaseConfig.Copy()
 	config.RuntimeParams["synchronous_commit"] = "off"
+	config.RuntimeParams["application_name"] = ownApplicationName
 	logger := slog.New(slog.DiscardHandler)
 	db, err := database.Open(ctx, config, d.Clock, logger)
 	if err != nil {
