@@ -11,6 +11,8 @@ async function captureScreen(page, name, { isLoading = false } = {}) {
   if (!isLoading) {
     await expect(page.getByRole('progressbar', { name: /^(Loading|Carregando)$/ })).toHaveCount(0);
   }
+  // A modal gets its role when it has finished opening.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa'])
     // The preview keeps covered screens in the page. A phone detaches them.
