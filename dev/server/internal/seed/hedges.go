@@ -1,6 +1,7 @@
 package seed
 
 import (
+	"context"
 	"time"
 
 	"github.com/shopspring/decimal"
@@ -39,7 +40,13 @@ func (t *timeline) addHedges() {
 	coffeeMaturity := calendar.AddBusinessDays(t.today, -2)
 	t.addHedgeContract(exporter, 90, newHedgeSale(commodity, api.HedgeUnderlyingCoffee, 400, coffeeMaturity))
 	t.addCommodityPrices(calendar.AddBusinessDays(coffeeMaturity, -1))
-	t.addEvent(t.now, t.app.MarketData.RefreshRates)
+	t.addEvent(t.now, t.refreshFxRates)
+}
+
+// refreshFxRates brings its own source, so that the seed also works for an app that has none.
+func (t *timeline) refreshFxRates(ctx context.Context) error {
+	marketData := marketdata.Service{Services: t.app.Services, RateSource: fake.NewRateSource(t.app.Clock)}
+	return marketData.RefreshRates(ctx)
 }
 
 func newHedgeSale(kind api.HedgeKind, underlying api.HedgeUnderlying, quantity int64, maturity calendar.Date) api.HedgeInput {
@@ -59,10 +66,10 @@ func (t *timeline) addHedgeContract(holder *fixture.Customer, dayCount int, inpu
 	price := fake.GenerateForwardPrice(api.MarketSymbol(input.Underlying), calendar.GetDate(acceptanceTime), input.Maturity)
 	if input.Kind == api.HedgeKindSwap {
 		price = decimal.NewFromInt(8)
-		t.addEvent(acceptanceTime, t.app.MarketData.RefreshRates)
+		t.addEvent(acceptanceTime, t.refreshFxRates)
 	}
 	t.addHedge(holder, acceptanceTime, fixture.HedgeOptions{Input: input, Price: price, IsAccepted: true})
-	t.addEvent(settlementTime, t.app.MarketData.RefreshRates)
+	t.addEvent(settlementTime, t.refreshFxRates)
 	t.addEvent(settlementTime, t.app.Hedges.SettleDueContracts)
 }
 

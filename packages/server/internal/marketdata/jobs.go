@@ -14,11 +14,8 @@ import (
 // refetchDayCount days before the last fetched rate are requested again, to pick up corrections.
 const refetchDayCount = 10
 
-// ListJobs returns the rate refresh, or nothing when there is no rate source.
+// ListJobs returns the rate refresh.
 func (s *Service) ListJobs() []job.Job {
-	if s.RateSource == nil {
-		return nil
-	}
 	return []job.Job{{Name: "refresh_fx_rates", Interval: 10 * time.Minute, Run: s.RefreshRates}}
 }
 
@@ -35,6 +32,9 @@ func GetLastClosingDate(now time.Time) calendar.Date {
 // RefreshRates fetches each currency that lacks the last closing rate. A failure of the source is
 // logged, not returned: the stored rates stay in use and the next run tries again.
 func (s *Service) RefreshRates(ctx context.Context) error {
+	if s.RateSource == nil {
+		return nil
+	}
 	closingDate := GetLastClosingDate(s.Clock.Now())
 	var failures []error
 	for _, currency := range Currencies {
