@@ -42,7 +42,7 @@ test('commodity request', async ({ app, dev, page }) => {
   await app.getControl('radio', /\d{4}/).nth(3).click();
   await app.pressButton(t('common.review'));
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'hedge-12-invalid');
+  await captureFromText(app, t('hedge.commodityForm.quantityMode'), 'hedge-12-invalid');
   await app.fillField(t('hedge.commodityForm.arroba.sharePct'), '60');
   await app.pressButton(t('common.review'));
   await expect(app.getText(t('hedge.requestReview.title'))).toBeVisible();

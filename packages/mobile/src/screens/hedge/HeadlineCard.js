@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 export function HeadlineCard({ label, badge, children }) {
   return (
     <SummaryCard>
-      <Row gap="sm" justify="space-between">
+      <Row isWrapping gap="sm" justify="space-between">
         <Text variant="sectionLabel" color="accentText" style={styles.label}>
           {label}
         </Text>

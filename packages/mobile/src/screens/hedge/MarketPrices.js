@@ -68,7 +68,7 @@ function PriceRow({ symbol, price, date, changePct, isOutdated }) {
     <ListRow
       accessible
       icon={icon}
-      title={t(`hedge.symbol.${symbol}`)}
+      title={t(`hedge.prices.name.${symbol}`)}
       subtitle={`${t(`hedge.prices.unit.${unit}`)} · ${formatDate(date, isOutdated ? 'date' : 'dayMonth')}`}
       trailing={
         <>
