@@ -28,7 +28,7 @@ func (r Routes) createGroup(c *gin.Context, _ struct{}) (any, error) {
 // createSingleSlotGroup returns a group that leaves the catalogue when its one quota is sold.
 func createSingleSlotGroup(tx *gorm.DB, firstDrawDate calendar.Date) (consortium.Group, error) {
 	settings := fixture.BuildGroupSettings(firstDrawDate)
-	settings.SlotsTotal = 1
+	settings.Name, settings.SlotsTotal = "Nelore 100", 1
 	// The due day follows the opening day, so that instalment 2 is due about a month later.
 	settings.DueDay = min(calendar.GetDate(tx.NowFunc()).Day(), consortium.MaxDueDay)
 	return consortium.CreateGroup(tx, settings)

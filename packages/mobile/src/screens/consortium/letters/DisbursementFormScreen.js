@@ -67,6 +67,13 @@ export function DisbursementFormScreen({ navigation, route }) {
 
   return (
     <Screen title={t('disbursements.title')} footer={<SubmitAction action={submit} label={t('common.review')} />}>
+      <ChoiceField
+        control={form.control}
+        name="sellerKind"
+        label={t('disbursements.sellerQuestion')}
+        options={sellerOptions}
+      />
+      {sellerKind === 'partner' ? <PartnerField control={form.control} /> : <SellerFields control={form.control} />}
       <AmountField
         control={form.control}
         name="invoiceCents"
@@ -82,14 +89,8 @@ export function DisbursementFormScreen({ navigation, route }) {
         icon="receipt-outline"
         autoCorrect={false}
         returnKeyType="done"
+        onSubmitEditing={submit.run}
       />
-      <ChoiceField
-        control={form.control}
-        name="sellerKind"
-        label={t('disbursements.sellerQuestion')}
-        options={sellerOptions}
-      />
-      {sellerKind === 'partner' ? <PartnerField control={form.control} /> : <SellerFields control={form.control} />}
     </Screen>
   );
 }

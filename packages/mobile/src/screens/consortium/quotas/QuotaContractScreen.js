@@ -7,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { useCachedQuery } from '../../../hooks/useCachedQuery';
 import { getQuotaContract } from '../../../services/api/consortiums';
 import { formatDate } from '../../../utils/dates';
+import { formatCents } from '../../../utils/formatNumber';
 import { getTaxIdLabel } from '../../../utils/taxId';
 import { DetailSkeleton } from '../skeletons';
 
@@ -28,13 +29,13 @@ export function QuotaContractScreen({ route }) {
   const rows = [
     { label: t('groups.group'), value: contract.groupName },
     { label: t('quotas.quota'), value: String(contract.quotaNumber) },
+    { label: t('letters.title'), value: formatCents(contract.creditValueCents) },
     { label: t('quotas.holder'), value: contract.memberName },
     { label: getTaxIdLabel(contract.memberTaxId), value: contract.memberTaxId },
   ];
   const document = {
     title: t('quotas.contract'),
     fileName: t('quotas.contractFileName', { number: contract.quotaNumber }),
-    amountCents: contract.creditValueCents,
     subtitle: t('quotas.acceptedAt', { time: formatDate(contract.acceptedAt, 'dateTime') }),
     sections: [
       { rows },
