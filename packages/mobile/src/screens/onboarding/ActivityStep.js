@@ -3,20 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StepScreen } from './StepScreen';
 import { useStepForm } from './useStepForm';
 import { Button } from '../../components/Button';
-import { ChoiceField } from '../../components/form/ChoiceField';
+import { ActivityField } from '../../components/form/ActivityField';
 import { PhoneField } from '../../components/form/PhoneField';
-
-const ACTIVITY_ICONS = { crops: 'sprout', cattle: 'cow', mixed: 'barn', agro_industry: 'factory' };
 
 export function ActivityStep({ flow }) {
   const { t } = useTranslation();
   const form = useStepForm(flow);
   const submitStep = form.handleSubmit(flow.openNextStep);
-  const options = Object.entries(ACTIVITY_ICONS).map(([value, icon]) => ({
-    value,
-    icon,
-    label: t(`onboarding.activities.${value}`),
-  }));
 
   return (
     <StepScreen
@@ -25,13 +18,7 @@ export function ActivityStep({ flow }) {
       message={t('onboarding.activity.message')}
       footer={<Button label={t('common.continue')} onPress={submitStep} />}
     >
-      <ChoiceField
-        isGrid
-        control={form.control}
-        name="activity"
-        label={t('onboarding.activity.label')}
-        options={options}
-      />
+      <ActivityField control={form.control} name="activity" />
       <PhoneField
         control={form.control}
         name="phone"
