@@ -53,8 +53,12 @@ paths:
                 createdAt: '2027-01-08T21:20:00Z'
                 completedAt: '2027-01-08T21:20:00Z'
                 reversedTransactionId: 019b9d7e-52c1-7a40-8f3e-6d1c0b7a9311
-                payer: &wireSupplier
-                  { name: Sementes Horizonte, taxId: 12.345.678/0001-95, institution: Banco do Brasil S.A. }
+                payer:
+                  &wireSupplier {
+                    name: Sementes Horizonte,
+                    taxId: 12.345.678/0001-95,
+                    institution: Banco do Brasil S.A.,
+                  }
                 recipient: &wireCustomer { name: Marta Albuquerque, taxId: '***.456.789-**', institution: Porteira }
                 details: { branch: '1492', accountNumber: 20871-4 }
         default: { $ref: '#/components/responses/Error' }
