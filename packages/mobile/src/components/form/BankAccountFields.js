@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { formatBank, listBanks } from '../../utils/banks';
 import { PickerField } from './PickerField';
 import { buildTextRules } from './rules';
 import { TextField } from './TextField';
+import { formatBank, listBanks } from '../../utils/banks';
 
 // A check digit may be a letter. These keyboards have letters and still show the digits at once.
 const ACCOUNT_KEYBOARD_TYPE = Platform.select({ ios: 'numbers-and-punctuation', android: 'visible-password' });

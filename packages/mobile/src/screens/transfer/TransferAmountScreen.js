@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { buildPixDraft, buildWireDraft } from './transferDraft';
 import { AmountField } from '../../components/form/AmountField';
 import { buildTextRules } from '../../components/form/rules';
 import { TextField } from '../../components/form/TextField';
@@ -11,34 +12,44 @@ import { SubmitAction } from '../../components/SubmitAction';
 import { useBalanceHint } from '../../hooks/useBalanceHint';
 import { useFormAction } from '../../hooks/useFormAction';
 import { previewTransfer } from '../../services/api/transfers';
-import { formatPixKey } from '../../utils/pixKey';
 
 const MAX_TEXT_LENGTH = 140;
 
+/** Takes either a Pix `resolution` or a `wireRecipient`. */
 export function TransferAmountScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { pixKey, recipient } = route.params.resolution;
+  const { resolution, wireRecipient } = route.params;
+  const { destination, party, isVerified, initialValues } = resolution
+    ? buildPixDraft(resolution)
+    : buildWireDraft(wireRecipient);
+  const isAmountFixed = initialValues.amountCents > 0;
   const balanceHint = useBalanceHint();
-  const form = useForm({ defaultValues: { amountCents: 0, description: '', recipientName: '' } });
+  const form = useForm({ defaultValues: initialValues });
 
   const submit = useFormAction(form, async (values) => {
-    const transfer = { type: 'pix', pixKey, expectedRecipientId: recipient?.id ?? 'external', ...values };
-    navigation.navigate('TransferReview', { transfer, recipient, preview: await previewTransfer(transfer) });
+    const transfer = { ...destination, ...values };
+    navigation.navigate('TransferReview', {
+      transfer,
+      party: { ...party, name: values.recipientName ?? party.name },
+      isVerified,
+      preview: await previewTransfer(transfer),
+    });
   });
 
   return (
     <Screen title={t('transfer.title')} footer={<SubmitAction action={submit} label={t('common.review')} />}>
-      <StepHeading title={t('transfer.amountQuestion')} />
-      <PartyCard party={recipient ?? { name: formatPixKey(pixKey) }} />
+      <StepHeading title={t(isAmountFixed ? 'transfer.checkCharge' : 'transfer.amountQuestion')} />
+      <PartyCard party={party} />
       <AmountField
         control={form.control}
         name="amountCents"
         label={t('common.amount')}
-        hint={balanceHint}
+        hint={isAmountFixed ? t('transfer.fixedAmountHint') : balanceHint}
         isLarge
-        autoFocus
+        editable={!isAmountFixed}
+        autoFocus={!isAmountFixed}
       />
-      {!recipient && (
+      {'recipientName' in initialValues && (
         <TextField
           control={form.control}
           name="recipientName"

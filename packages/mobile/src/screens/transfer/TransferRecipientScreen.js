@@ -1,68 +1,49 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { RecentRecipients } from './RecentRecipients';
+import { PixKeyEntry } from './PixKeyEntry';
+import { WireOverview } from './WireOverview';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { StepHeading } from '../../components/StepHeading';
 import { SubmitAction } from '../../components/SubmitAction';
 import { useFormAction } from '../../hooks/useFormAction';
 import { resolvePix } from '../../services/api/transfers';
-import { pasteText } from '../../services/clipboard';
-import { formatPhone } from '../../utils/phone';
-import { formatTaxId } from '../../utils/taxId';
+
+const TRANSFER_TYPES = ['pix', 'ted'];
 
 export function TransferRecipientScreen({ navigation }) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: { pixKeyOrBrCode: '' } });
-  const submit = useFormAction(form, async ({ pixKeyOrBrCode }) => {
+  const [transferType, setTransferType] = useState('pix');
+  const pixForm = useForm({ defaultValues: { pixKeyOrBrCode: '' } });
+  const submitPixKey = useFormAction(pixForm, async ({ pixKeyOrBrCode }) => {
     navigation.navigate('TransferAmount', { resolution: await resolvePix(pixKeyOrBrCode) });
   });
-  const isAmbiguous = form.formState.errors.pixKeyOrBrCode?.type === 'ambiguous_pix_key';
 
-  function submitKey(pixKey) {
-    form.setValue('pixKeyOrBrCode', pixKey);
-    submit.run();
-  }
+  const isPix = transferType === 'pix';
+  const footer = isPix ? (
+    <SubmitAction action={submitPixKey} label={t('common.continue')} />
+  ) : (
+    <Button
+      requiresConnection
+      icon="add"
+      label={t('wire.newRecipient')}
+      onPress={() => navigation.navigate('WireAccount')}
+    />
+  );
 
   return (
-    <Screen title={t('transfer.title')} footer={<SubmitAction action={submit} label={t('common.continue')} />}>
-      <StepHeading title={t('transfer.recipientQuestion')} />
-      <TextField
-        control={form.control}
-        name="pixKeyOrBrCode"
-        label={t('transfer.pixKey')}
-        hint={t('transfer.pixKeyHint')}
-        rules={{ required: t('transfer.pixKeyRequired') }}
-        icon="key-outline"
-        autoCapitalize="none"
-        autoCorrect={false}
-        keyboardType="email-address"
-        returnKeyType="next"
-        trailing={
-          <Button variant="link" label={t('common.paste')} onPress={async () => submitKey(await pasteText())} />
-        }
-        onSubmitEditing={submit.run}
+    <Screen title={t('transfer.title')} footer={footer}>
+      <SegmentedControl
+        label={t('transfer.typeLabel')}
+        options={TRANSFER_TYPES.map((value) => ({ value, label: t(`transfer.type.${value}`) }))}
+        value={transferType}
+        onChange={setTransferType}
       />
-      {isAmbiguous && (
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            icon="person-outline"
-            label={t('transfer.isCpf')}
-            onPress={() => submitKey(formatTaxId(form.getValues('pixKeyOrBrCode')))}
-          />
-          <Button
-            variant="secondary"
-            icon="call-outline"
-            label={t('transfer.isPhone')}
-            onPress={() => submitKey(formatPhone(form.getValues('pixKeyOrBrCode')))}
-          />
-        </ButtonRow>
-      )}
-      <RecentRecipients onSelect={submitKey} />
+      <StepHeading title={t('transfer.recipientQuestion')} />
+      {isPix ? <PixKeyEntry form={pixForm} onSubmit={submitPixKey.run} /> : <WireOverview />}
     </Screen>
   );
 }

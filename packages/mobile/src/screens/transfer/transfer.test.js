@@ -3,8 +3,9 @@ import { createHash } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
 import { buildTransaction } from '../../testing/builders/account';
+import { buildScheduledWire, buildWireOverview, buildWireRecipient } from '../../testing/builders/payment';
 import { buildRefusal } from '../../testing/fakeApi';
-import { fillField, pressButton, renderScreen } from '../../testing/renderApp';
+import { fillField, pressButton, pressControl, renderScreen } from '../../testing/renderApp';
 import { buildResolution, openPixReview, PIX_RESPONSES } from '../../testing/transferFlow';
 
 const EXTERNAL_RESOLUTION = buildResolution({ keyType: 'email', pixKey: 'venda@example.com', recipient: null });
@@ -124,5 +125,176 @@ describe('review step', () => {
     await pressButton('Done');
 
     expect(screen.getByText('Available balance')).toBeVisible();
+  });
+});
+
+describe('BR Code', () => {
+  const resolution = {
+    ...EXTERNAL_RESOLUTION,
+    amountCents: 170_00,
+    txid: 'NF2041',
+    recipientName: 'Casa do Criador',
+    description: 'Sal',
+  };
+  const openBrCode = () => renderScreen('TransferAmount', { params: { resolution }, responses: PIX_RESPONSES });
+
+  test('fills in the transfer', async () => {
+    const { api } = await openBrCode();
+
+    await pressButton('Review');
+
+    expect(api.listRequests('POST /transfers/preview')[0].body).toMatchObject({
+      amountCents: 170_00,
+      txid: 'NF2041',
+      recipientName: 'Casa do Criador',
+      description: 'Sal',
+    });
+  });
+
+  test('locks its amount', async () => {
+    await openBrCode();
+
+    expect(screen.getByLabelText('Amount')).toBeDisabled();
+  });
+
+  test('hides the key from the review when it has a txid', async () => {
+    await openBrCode();
+
+    await pressButton('Review');
+
+    expect(screen.getByText('NF2041')).toBeVisible();
+    expect(screen.queryByText('venda@example.com')).toBeNull();
+  });
+});
+
+describe('wire', () => {
+  async function openWires(overview) {
+    await renderScreen('TransferRecipient', {
+      responses: { ...PIX_RESPONSES, 'GET /wires': buildWireOverview(overview) },
+    });
+    await pressControl('radio', 'Wire (TED)');
+  }
+
+  async function submitAccount() {
+    await pressButton('Bank');
+    await fillField('Search', 'sicredi');
+    await pressControl('radio', '748 · Sicredi');
+    await fillField('Branch', '812');
+    await fillField('Account with check digit', '208714');
+    await fillField('Account holder', 'Sementes Horizonte');
+    await fillField('CPF or CNPJ', '12345678000195');
+    await pressButton('Continue');
+  }
+
+  async function openWireReview(preview) {
+    const app = await renderScreen('TransferAmount', {
+      params: { wireRecipient: buildWireRecipient() },
+      responses: {
+        'POST /transfers/preview': { balanceAfterCents: 700_00, ...preview },
+        'POST /transfers': buildScheduledWire(),
+      },
+    });
+    await fillField('Amount', '9300');
+    await pressButton('Review');
+    return app;
+  }
+
+  test('says when a closed window opens', async () => {
+    await openWires({ nextWindowAt: '2027-02-10T09:30:00Z' });
+
+    expect(screen.getByText(/Wednesday, 10 February at 06:30/)).toBeVisible();
+  });
+
+  test('goes from a recent recipient to the amount', async () => {
+    await openWires();
+
+    await pressButton(/Sementes Horizonte/);
+
+    expect(screen.getByText('CNPJ 12.345.678/0001-95 · Banco Cooperativo Sicredi S.A.')).toBeVisible();
+  });
+
+  test('sends the account as typed, with the bank found by search', async () => {
+    const { api } = await renderScreen('WireAccount', { responses: { 'POST /wires/resolve': buildWireRecipient() } });
+
+    await submitAccount();
+
+    expect(api.listRequests('POST /wires/resolve')[0].body).toMatchObject({
+      bankCode: '748',
+      branch: '812',
+      accountNumber: '208714',
+    });
+  });
+
+  test("shows the server's field error with the typed value kept", async () => {
+    const refusal = buildRefusal('validation_failed', 'Not valid.', {
+      fields: { branch: 'A branch has up to 4 digits.' },
+    });
+    await renderScreen('WireAccount', { responses: { 'POST /wires/resolve': refusal } });
+
+    await submitAccount();
+
+    expect(screen.getByText('A branch has up to 4 digits.')).toBeVisible();
+    expect(screen.getByLabelText('Branch')).toHaveDisplayValue('812');
+  });
+
+  test('says on the review when it will be sent', async () => {
+    await openWireReview({ executeAt: '2027-02-10T09:30:00Z' });
+
+    expect(screen.getByText(/It will be sent on Wednesday, 10 February at 06:30/)).toBeVisible();
+  });
+
+  test('warns that a holder at another bank is unverified', async () => {
+    await openWireReview();
+
+    expect(screen.getByText(/its holder is unverified/)).toBeVisible();
+  });
+
+  test('sends the reviewed account', async () => {
+    const { api } = await openWireReview();
+
+    await pressButton('Confirm with passkey');
+
+    expect(api.listRequests('POST /transfers')[0].body).toEqual({
+      type: 'ted',
+      wireAccount: buildWireRecipient().account,
+      amountCents: 9_300_00,
+      description: '',
+    });
+  });
+});
+
+describe('scheduled wires', () => {
+  const overview = buildWireOverview({ scheduledWires: [buildScheduledWire()] });
+
+  async function cancelWire(response) {
+    await renderScreen('ScheduledWires', {
+      responses: { 'GET /wires': overview, 'POST /wires/wire-1/cancel': response },
+    });
+    await pressButton('Cancel wire to Sementes Horizonte');
+    await pressButton('Confirm cancellation');
+  }
+
+  test('explains an empty list', async () => {
+    await renderScreen('ScheduledWires', { responses: { 'GET /wires': buildWireOverview() } });
+
+    expect(screen.getByText('No scheduled wires')).toBeVisible();
+  });
+
+  test('ends a cancellation on the receipt of the refund', async () => {
+    await cancelWire(buildTransaction({ amountCents: 9_300_00, reversedTransactionId: 'wire-1' }));
+
+    expect(screen.getByText('Refund received')).toBeVisible();
+  });
+
+  test('offers the receipt when the wire was already sent', async () => {
+    await cancelWire(buildRefusal('wire_not_scheduled', 'Already sent.', { status: 409 }));
+
+    expect(screen.getByRole('button', { name: 'View receipt' })).toBeVisible();
+  });
+
+  test('disables cancellation offline', async () => {
+    await renderScreen('ScheduledWires', { cache: { wires: overview }, isOffline: true });
+
+    expect(screen.getByRole('button', { name: 'Cancel wire to Sementes Horizonte' })).toBeDisabled();
   });
 });

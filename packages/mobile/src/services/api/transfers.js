@@ -22,3 +22,20 @@ export function previewTransfer(transfer) {
 export function buildTransferRequest(transfer) {
   return { path: '/transfers', body: transfer };
 }
+
+/** @returns {Promise<import('./schema').WireOverview>} */
+export function getWireOverview() {
+  return sendRequest({ url: '/wires' });
+}
+
+/**
+ * @param {import('./schema').WireAccount} account
+ * @returns {Promise<import('./schema').WireRecipient>}
+ */
+export function resolveWireAccount(account) {
+  return sendRequest({ method: 'POST', url: '/wires/resolve', data: account });
+}
+
+export function buildWireCancellationRequest(transactionId) {
+  return { path: `/wires/${transactionId}/cancel` };
+}
