@@ -9,7 +9,6 @@ import (
 	"porteira/server/internal/apitest/fixture"
 	"porteira/server/internal/ledger"
 	"porteira/server/internal/payment"
-	"porteira/server/internal/pix"
 	"porteira/server/internal/taxid"
 )
 
@@ -28,11 +27,11 @@ var (
 )
 
 func (t *timeline) addPayments() {
-	rancher, contractor, exporter := &t.customers.rancher, &t.customers.contractor, &t.customers.exporter
-	t.addTransaction(t.getPastTime(historyDayCount, 9, 0), func(tx *gorm.DB) error {
-		_, err := payment.StorePixKey(tx, contractor.AccountID, pix.Key{Type: pix.KeyTypePhone, Value: contractor.Phone})
-		return err
-	})
+	rancher, exporter := &t.customers.rancher, &t.customers.exporter
+	t.addPixKeys()
+	t.addCharges()
+	t.addWires()
+	t.addClearingWork()
 
 	for monthIndex := range 13 {
 		dayCount := 30 * monthIndex
