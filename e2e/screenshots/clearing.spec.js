@@ -16,12 +16,12 @@ test('incoming credits', async ({ backOffice }) => {
 });
 
 test('clearing batches', async ({ backOffice }) => {
-  const { page } = backOffice;
+  const { messages, page } = backOffice;
   await backOffice.openPath('/clearing/items');
   await captureScreen(page, 'backoffice-payments-item-search');
   await backOffice.openPath('/clearing');
   await captureScreen(page, 'backoffice-payments-clearing');
-  await page.getByRole('table').getByRole('link').first().click();
+  await backOffice.openLink(messages['backoffice.clearing.batch_name'].replace('{{.number}}', '12'));
   await captureScreen(page, 'backoffice-payments-batch');
   await backOffice.openLink('Sementes Horizonte');
   await captureScreen(page, 'backoffice-payments-item');

@@ -54,7 +54,7 @@ test('pix keys', async ({ app, dev, page }) => {
   await captureScreen(page, 'pix-key-4-review');
 
   await app.restartApp('receive');
-  await app.pressButton(new RegExp(`^${t('pixKeys.type.taxId')}`));
+  await app.pressButton(/^CPF/);
   await captureScreen(page, 'pix-key-5-sheet');
   await app.pressButton(t('pixKeys.delete'));
   await captureScreen(page, 'pix-key-6-delete');

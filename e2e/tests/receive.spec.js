@@ -66,7 +66,7 @@ test('an e-mail address proved by its code becomes a key', async ({ app, otherAp
 
 test('a deleted key leaves Receive', async ({ app }) => {
   await app.pressButton('Receive');
-  await app.pressButton(/^CPF or CNPJ/);
+  await app.pressButton(/^CPF/);
 
   await app.pressButton('Delete key');
   await app.pressButton('Confirm with passkey');

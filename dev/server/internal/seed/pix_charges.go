@@ -12,15 +12,15 @@ import (
 )
 
 func (t *timeline) addPixKeys() {
-	addKey := func(owner *fixture.Customer, keyType api.PixKeyType) {
-		t.addTransaction(t.getPastTime(historyDayCount, 9, 0), func(tx *gorm.DB) error {
+	addKey := func(minute int, owner *fixture.Customer, keyType api.PixKeyType) {
+		t.addTransaction(t.getPastTime(historyDayCount, 9, minute), func(tx *gorm.DB) error {
 			_, err := payment.RegisterPixKey(tx, owner.AccountID, api.PixKeyRequest{Type: keyType})
 			return err
 		})
 	}
-	addKey(&t.customers.contractor, api.PixKeyTypePhone)
-	addKey(&t.customers.rancher, api.PixKeyTypePhone)
-	addKey(&t.customers.rancher, api.PixKeyTypeRandom)
+	addKey(0, &t.customers.contractor, api.PixKeyTypePhone)
+	addKey(1, &t.customers.rancher, api.PixKeyTypePhone)
+	addKey(2, &t.customers.rancher, api.PixKeyTypeRandom)
 }
 
 func (t *timeline) addCharges() {

@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PIX_KEY_ICONS } from './pixKeyIcons';
+import { describePixKey } from './describePixKey';
 import { cacheCharge } from './queries';
 import { AmountField } from '../../components/form/AmountField';
 import { PickerField } from '../../components/form/PickerField';
@@ -13,7 +13,11 @@ import { SubmitAction } from '../../components/SubmitAction';
 import { useFormAction } from '../../hooks/useFormAction';
 import { useIdempotentWrite } from '../../hooks/useIdempotentWrite';
 import { createCharge } from '../../services/api/receiving';
-import { formatPixKey } from '../../utils/pixKey';
+
+function buildKeyOption(pixKey) {
+  const { icon, typeName, keyText } = describePixKey(pixKey);
+  return { value: pixKey.id, label: keyText, description: typeName, icon };
+}
 
 export function ChargeFormScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -51,12 +55,7 @@ export function ChargeFormScreen({ navigation, route }) {
         name="pixKeyId"
         label={t('charges.receivingKey')}
         icon="key-outline"
-        options={keys.map(({ id, type, value }) => ({
-          value: id,
-          label: formatPixKey(value),
-          description: t(`pixKeys.type.${type}`),
-          icon: PIX_KEY_ICONS[type],
-        }))}
+        options={keys.map(buildKeyOption)}
       />
     </Screen>
   );

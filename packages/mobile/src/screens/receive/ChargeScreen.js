@@ -19,6 +19,7 @@ import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { openReceipt } from '../../navigation/actions';
+import { copyText } from '../../services/clipboard';
 import { formatDate } from '../../utils/dates';
 import { formatPixKey } from '../../utils/pixKey';
 
@@ -48,8 +49,8 @@ export function ChargeScreen({ navigation, route }) {
             <ChargeSummary charge={charge} />
             {charge.status === 'open' && (
               <Section title={t('charges.code')}>
-                <Card>
-                  <Text variant="caption" color="textSecondary" selectable>
+                <Card onPress={() => copyText(charge.brCode)} aria-label={t('charges.code')}>
+                  <Text color="textSecondary" numberOfLines={1}>
                     {charge.brCode}
                   </Text>
                 </Card>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CopyAndShareButtons } from './CopyAndShareButtons';
-import { PIX_KEY_ICONS } from './pixKeyIcons';
+import { describePixKey } from './describePixKey';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
@@ -14,7 +14,6 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import { copyText } from '../../services/clipboard';
-import { formatPixKey } from '../../utils/pixKey';
 
 /** A key is copied with its punctuation, which tells the payer's app a CPF from a phone number. */
 export function PixKeyList({ keys, onDelete }) {
@@ -30,8 +29,7 @@ export function PixKeyList({ keys, onDelete }) {
 function PixKeyRow({ pixKey, onDelete }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const typeName = t(`pixKeys.type.${pixKey.type}`);
-  const keyText = formatPixKey(pixKey.value);
+  const { icon, typeName, keyText } = describePixKey(pixKey);
 
   function copyKey() {
     setIsSheetOpen(false);
@@ -47,7 +45,7 @@ function PixKeyRow({ pixKey, onDelete }) {
     <Row gap="xs">
       <Column isFlexible>
         <ListRow
-          icon={PIX_KEY_ICONS[pixKey.type]}
+          icon={icon}
           title={typeName}
           subtitle={keyText}
           hasChevron={false}

@@ -1,25 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
-import { PIX_KEY_ICONS } from './pixKeyIcons';
+import { describePixKey } from './describePixKey';
 import { useReceivingQuery } from './queries';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { StepHeading } from '../../components/StepHeading';
-import { formatPixKey } from '../../utils/pixKey';
 
 export function PixKeyTypeScreen({ navigation }) {
   const { t } = useTranslation();
   const receivingQuery = useReceivingQuery();
 
   function renderOption({ type, value, unavailableReason }) {
-    const rowProps = { icon: PIX_KEY_ICONS[type], title: t(`pixKeys.type.${type}`) };
+    const { icon, typeName, keyText } = describePixKey({ type, value });
     if (unavailableReason) {
       return (
         <ListRow
           key={type}
-          {...rowProps}
+          icon={icon}
+          title={typeName}
           iconColor="textSecondary"
           titleColor="textSecondary"
           subtitle={unavailableReason}
@@ -29,8 +29,9 @@ export function PixKeyTypeScreen({ navigation }) {
     return (
       <ListRow
         key={type}
-        {...rowProps}
-        subtitle={value ? formatPixKey(value) : t(`pixKeys.typeHint.${type}`)}
+        icon={icon}
+        title={typeName}
+        subtitle={keyText ?? t(`pixKeys.typeHint.${type}`)}
         onPress={() =>
           type === 'email' ? navigation.navigate('PixKeyEmail') : navigation.navigate('PixKeyReview', { type, value })
         }

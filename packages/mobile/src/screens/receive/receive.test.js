@@ -76,7 +76,7 @@ describe('keys', () => {
 
   test('deletes a key with a passkey confirmation', async () => {
     const { api } = await openReceive({ 'DELETE /pix/keys/key-1': buildPixKey() });
-    await pressButton(/CPF or CNPJ/);
+    await pressButton(/CPF/);
     await pressButton('Delete key');
 
     await pressButton('Confirm with passkey');
@@ -173,10 +173,10 @@ describe('charges', () => {
     expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);
   });
 
-  test('copies the code', async () => {
+  test.each(['Copy code', 'Pix code to copy'])('copies the code from the button "%s"', async (buttonName) => {
     const { adapters } = await openCharge();
 
-    await pressButton('Copy code');
+    await pressButton(buttonName);
 
     expect(adapters.clipboard.setText).toHaveBeenCalledWith(buildCharge().brCode);
   });

@@ -5,6 +5,7 @@ import { buildPixDraft, buildWireDraft } from './transferDraft';
 import { AmountField } from '../../components/form/AmountField';
 import { buildTextRules } from '../../components/form/rules';
 import { TextField } from '../../components/form/TextField';
+import { Icon } from '../../components/Icon';
 import { PartyCard } from '../../components/PartyCard';
 import { Screen } from '../../components/Screen';
 import { StepHeading } from '../../components/StepHeading';
@@ -46,6 +47,7 @@ export function TransferAmountScreen({ navigation, route }) {
         label={t('common.amount')}
         hint={isAmountFixed ? t('transfer.fixedAmountHint') : balanceHint}
         isLarge
+        trailing={isAmountFixed && <Icon name="lock-closed-outline" color="textSecondary" size={18} />}
         editable={!isAmountFixed}
         autoFocus={!isAmountFixed}
       />

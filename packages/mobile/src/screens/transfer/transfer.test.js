@@ -45,6 +45,14 @@ describe('recipient step', () => {
     expect(api.listRequests('POST /pix/resolve')[1].body).toEqual({ pixKeyOrBrCode: '(65) 99990-0026' });
   });
 
+  test('opens the scanner for a QR code', async () => {
+    await renderScreen('TransferRecipient', { responses: PIX_RESPONSES });
+
+    await pressButton('Scan a QR code');
+
+    expect(screen.getByRole('heading', { name: 'Scan code' })).toBeVisible();
+  });
+
   test('explains an empty list of recent recipients', async () => {
     await renderScreen('TransferRecipient', { responses: PIX_RESPONSES });
 
