@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"net/url"
 	"strconv"
+	"time"
 
 	gomail "github.com/wneessen/go-mail"
 )
@@ -22,6 +23,9 @@ type Message struct {
 type Sender interface {
 	SendMessage(ctx context.Context, message Message) error
 }
+
+// smtpTimeout is below the request timeout, so that the customer learns that the mail was not sent.
+const smtpTimeout = 4 * time.Second
 
 var errMalformedURL = errors.New("SMTP_URL is malformed: expected SCHEME://[user:password@]host:port, with SCHEME smtp (STARTTLS), smtps (TLS) or smtp+plain (no TLS)")
 
@@ -50,7 +54,7 @@ func NewSMTPSender(smtpURL, fromAddress string) (Sender, error) {
 		return nil, fmt.Errorf("MAIL_FROM=%q is not an e-mail address: %w", fromAddress, err)
 	}
 
-	options := []gomail.Option{tlsOptionsByScheme[server.Scheme], gomail.WithPort(port)}
+	options := []gomail.Option{tlsOptionsByScheme[server.Scheme], gomail.WithPort(port), gomail.WithTimeout(smtpTimeout)}
 	if password, hasPassword := server.User.Password(); hasPassword {
 		options = append(options,
 			gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover), gomail.WithUsername(server.User.Username()), gomail.WithPassword(password))
