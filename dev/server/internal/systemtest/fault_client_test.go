@@ -41,8 +41,11 @@ type acknowledgedOperation struct {
 func (r *faultRun) retryRequest(sendRequest func() ([]byte, error)) (response []byte, err error) {
 	for range maxAttemptCount {
 		response, err = sendRequest()
-		statusErr, hasStatus := errors.AsType[*apiclient.StatusError](err)
-		if err == nil || (hasStatus && statusErr.Status < http.StatusInternalServerError) {
+		if err == nil {
+			r.successCount.Add(1)
+			break
+		}
+		if statusErr, ok := errors.AsType[*apiclient.StatusError](err); ok && statusErr.Status < http.StatusInternalServerError {
 			break
 		}
 		r.retryCount.Add(1)

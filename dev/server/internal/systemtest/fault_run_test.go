@@ -31,14 +31,14 @@ func TestFaultRun(t *testing.T) {
 	run := prepareFaultRun(t)
 
 	trafficCtx, stopTraffic := context.WithCancel(t.Context())
-	var traffic errgroup.Group
+	traffic, trafficCtx := errgroup.WithContext(trafficCtx)
 	for _, member := range run.members {
 		traffic.Go(func() error { return member.sendMovesUntil(t.Context(), trafficCtx.Done()) })
 	}
-	run.injectFaults(t)
+	run.injectFaults(trafficCtx, t)
 	stopTraffic()
 	require.NoError(t, traffic.Wait(), "every retry must converge on success")
-	require.Eventually(t, run.isDueWorkDone, 20*time.Second, 100*time.Millisecond)
+	require.Eventually(t, run.isDueWorkDone, 2*time.Minute, 100*time.Millisecond)
 	require.Positive(t, run.retryCount.Load(), "no request met a fault")
 	t.Logf("acknowledgedCount=%d retryCount=%d", len(run.listAcknowledged()), run.retryCount.Load())
 
@@ -50,15 +50,19 @@ func TestFaultRun(t *testing.T) {
 	t.Run("a restored backup verifies", run.checkBackup)
 }
 
-func (r *faultRun) injectFaults(t *testing.T) {
+func (r *faultRun) injectFaults(trafficCtx context.Context, t *testing.T) {
 	random := rand.New(rand.NewPCG(1, 1))
-	waitRandomly := func() { time.Sleep(time.Duration(20+random.IntN(200)) * time.Millisecond) }
+	// Faults follow the traffic's progress, not the time, so a slow machine runs the same amount of it.
+	waitForTraffic := func() {
+		targetCount := r.successCount.Load() + 1 + random.Int64N(30)
+		require.Eventually(t, func() bool { return r.successCount.Load() >= targetCount || trafficCtx.Err() != nil }, time.Minute, time.Millisecond)
+	}
 	worker := r.startWorker(t)
 	t.Cleanup(func() { assert.NoError(t, worker.Kill()) })
 	for range killCount {
-		waitRandomly()
+		waitForTraffic()
 		require.NoError(t, r.DropConnections(t.Context()))
-		waitRandomly()
+		waitForTraffic()
 		require.NoError(t, worker.Kill())
 		require.NoError(t, r.server.Kill())
 		r.startServer(t)

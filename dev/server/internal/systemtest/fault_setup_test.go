@@ -41,6 +41,7 @@ type faultRun struct {
 	operatorSessions [2]string
 	openGroupID      uuid.UUID
 	productID        uuid.UUID
+	successCount     atomic.Int64
 	retryCount       atomic.Int64
 }
 
