@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   text: { flexGrow: 1, flexShrink: 1 },
-  trailing: { maxWidth: '100%', alignItems: 'flex-end' },
+  trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
 });

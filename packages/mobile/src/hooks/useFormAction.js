@@ -22,7 +22,7 @@ export function useFormAction(form, submitValues) {
   function showFieldErrors(error) {
     const fieldErrors = Object.entries(error.fields ?? {}).filter(([name]) => form.getValues(name) !== undefined);
     for (const [name, message] of fieldErrors) {
-      form.setError(name, { type: error.code, message });
+      form.setError(name, { type: error.code, message }, { shouldFocus: true });
     }
     if (fieldErrors.length > 0) {
       setError(null);
