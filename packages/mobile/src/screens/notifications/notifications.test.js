@@ -150,7 +150,7 @@ describe('reminder permission', () => {
   test('schedules the reminders once granted', async () => {
     const { adapters } = await renderWithResponses('NotificationList');
 
-    await pressButton('Turn on reminders');
+    await pressButton('Remind me');
     await advanceTime(2_000);
 
     expect(adapters.notifications.reminders).toEqual([buildReminder()]);
@@ -160,7 +160,7 @@ describe('reminder permission', () => {
     const { adapters } = await renderWithResponses('NotificationList');
     adapters.notifications.requestPermission.mockResolvedValue('denied');
 
-    await pressButton('Turn on reminders');
+    await pressButton('Remind me');
 
     expect(screen.queryByText(/remind/i)).toBeNull();
   });
@@ -170,7 +170,7 @@ describe('reminder permission', () => {
 
     await pressButton('Not now');
 
-    expect(screen.queryByRole('button', { name: 'Turn on reminders' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Remind me' })).toBeNull();
   });
 
   test("leads from the preferences to the phone's settings when denied", async () => {

@@ -25,7 +25,7 @@ var decisionForms = []backoffice.Block{
 	},
 	backoffice.Form{
 		Action:        rejectAction,
-		Fields:        []backoffice.Field{{Name: "reason", LabelID: "backoffice.reason", HintID: "backoffice.phone_change.reason_hint"}},
+		Fields:        []backoffice.Field{{Name: "reason", LabelID: "backoffice.reason", HintID: "backoffice.phone_change.reason_hint", Type: backoffice.FieldTypeTextArea}},
 		SubmitID:      "backoffice.reject",
 		IsDestructive: true,
 	},
