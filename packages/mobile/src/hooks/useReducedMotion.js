@@ -1,14 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+// The setting is read asynchronously. Sharing it lets a component that mounts later start with it.
+const useMotionStore = create(() => ({ isReduced: false }));
+
+function setIsReduced(isReduced) {
+  useMotionStore.setState({ isReduced });
+}
 
 export function useReducedMotion() {
-  const [isReduced, setIsReduced] = useState(false);
-
   useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then((isEnabled) => isEnabled && setIsReduced(true));
+    AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
     const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
     return () => subscription.remove();
   }, []);
 
-  return isReduced;
+  return useMotionStore((state) => state.isReduced);
 }

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { tabRoutes } from './routes';
 import { Icon } from '../components/Icon';
@@ -10,11 +10,14 @@ import { Touchable } from '../components/Touchable';
 import { applyOpacity, radii, sizes, spacing } from '../constants/theme';
 import { createThemedStyles, useTheme } from '../hooks/useTheme';
 
+const MIN_REGULAR_WIDTH = 360;
+
 /** The floating pill. */
 export function TabBar({ state, navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const bottom = useBottomMargin();
 
   return (
@@ -24,7 +27,7 @@ export function TabBar({ state, navigation }) {
         locations={[0, 0.6]}
         style={[styles.fade, { height: bottom + sizes.tabBar }]}
       />
-      <View role="tablist" style={[styles.bar, { bottom }]}>
+      <View role="tablist" style={[styles.bar, isNarrow && styles.narrowBar, { bottom }]}>
         {tabRoutes.map(({ name, tab }, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'onAccent' : 'accentText';
@@ -37,7 +40,13 @@ export function TabBar({ state, navigation }) {
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <Icon name={tab.icon} color={color} />
-              <Text variant="small" color={color} numberOfLines={1} allowFontScaling={false} style={styles.label}>
+              <Text
+                variant="small"
+                color={color}
+                numberOfLines={1}
+                allowFontScaling={false}
+                style={[styles.label, isNarrow && styles.narrowLabel]}
+              >
                 {t(tab.labelKey)}
               </Text>
             </Touchable>
@@ -66,11 +75,14 @@ const useStyles = createThemedStyles((colors) => ({
   tab: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
     overflow: 'hidden',
   },
+  narrowBar: { left: spacing.xs, right: spacing.xs },
+  narrowLabel: { minWidth: 32, fontSize: 10 },
   selectedTab: { backgroundColor: colors.accent },
   label: { minWidth: 44, fontSize: 11, textAlign: 'center' },
 }));
