@@ -5,13 +5,11 @@ import { buildPolicyDocument } from './buildPolicyDocument';
 import { DestructiveAction } from './DestructiveAction';
 import { useProposalWrite } from './proposalQueries';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { SharePdfActions } from '../../components/SharePdfActions';
 import { SubmitAction } from '../../components/SubmitAction';
 import { useAction } from '../../hooks/useAction';
 import { useCustomer } from '../../hooks/useCustomer';
 import { resubmitProposal, withdrawProposal } from '../../services/api/insurance';
-import { sharePdf } from '../../services/pdf';
 
 export function QuoteAction({ proposal }) {
   const { t } = useTranslation();
@@ -35,28 +33,17 @@ export function PolicyActions({ proposal }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const customer = useCustomer();
-  const share = useAction(() => sharePdf(buildPolicyDocument(proposal, customer)));
 
   return (
-    <>
-      <ErrorNotice error={share.error} />
-      <ButtonRow>
+    <SharePdfActions document={buildPolicyDocument(proposal, customer)}>
+      {proposal.policy.status !== 'upcoming' && (
         <Button
-          variant="secondary"
-          icon="share-outline"
-          label={t('common.sharePdf')}
-          isLoading={share.isRunning}
-          onPress={share.run}
+          requiresConnection
+          label={t('insurance.claim.report')}
+          onPress={() => navigation.navigate('InsuranceClaimForm', { proposal })}
         />
-        {proposal.policy.status !== 'upcoming' && (
-          <Button
-            requiresConnection
-            label={t('insurance.claim.report')}
-            onPress={() => navigation.navigate('InsuranceClaimForm', { proposal })}
-          />
-        )}
-      </ButtonRow>
-    </>
+      )}
+    </SharePdfActions>
   );
 }
 
