@@ -25,7 +25,7 @@ func getFullRefundStart(today calendar.Date) time.Time {
 }
 
 func (q Quota) getCancellationRefund(today calendar.Date) api.QuotaRefund {
-	if q.HasEnteredDraw || q.CreatedAt.Before(getFullRefundStart(today)) {
+	if q.IsFullRefundForfeited || q.CreatedAt.Before(getFullRefundStart(today)) {
 		return api.QuotaRefund{AmountCents: q.Group.splitTotal(q.getPaidCents()).CommonFundCents, Date: q.getTermEndDate()}
 	}
 	return api.QuotaRefund{AmountCents: q.getPaidCents() + q.LateChargesCents, Date: today, IsPaid: true}

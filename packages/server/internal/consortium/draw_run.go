@@ -49,7 +49,7 @@ func RunDraw(tx *gorm.DB, groupID uuid.UUID) error {
 	}
 	draw.IsHeld, draw.Awards = true, []api.DrawAward{}
 	run := &drawRun{tx: tx, group: group, draw: draw}
-	for _, runStep := range []func() error{run.loadEntrants, run.orderEntrants, run.settleBids, run.awardFromFund, run.publishResult} {
+	for _, runStep := range []func() error{run.loadEntrants, run.settleBids, run.awardFromFund, run.publishResult} {
 		if err := runStep(); err != nil {
 			return fmt.Errorf("run draw id=%s: %w", draw.ID, err)
 		}
@@ -60,12 +60,23 @@ func RunDraw(tx *gorm.DB, groupID uuid.UUID) error {
 	return scheduleNextDraw(tx, &run.group)
 }
 
-func (r *drawRun) loadEntrants() error {
-	err := r.tx.Raw(`
-		SELECT quotas.id AS quota_id, customer_id, account_id, number, debt_cents,
+// Entering a draw ends a quota's right to a full refund, so the statement that selects the
+// entrants also marks those that are recent enough to have it.
+const loadEntrantsSQL = `
+	WITH entrant AS (
+		SELECT quotas.id AS quota_id, customer_id, account_id, number, debt_cents, quotas.created_at,
 			customers.status = 'active' AND (next_due_date IS NULL OR next_due_date > ?) AS is_eligible
 		FROM quotas JOIN customers ON customers.id = customer_id
-		WHERE group_id = ? AND quotas.status = 'active'`, GetLatestOverdueDate(getToday(r.tx)), r.group.ID).Find(&r.entrants).Error
+		WHERE group_id = ? AND quotas.status = 'active'
+	), forfeiture AS (
+		UPDATE quotas SET is_full_refund_forfeited = true
+		WHERE id IN (SELECT quota_id FROM entrant WHERE is_eligible AND created_at >= ?)
+	)
+	SELECT quota_id, customer_id, account_id, number, debt_cents, is_eligible FROM entrant`
+
+func (r *drawRun) loadEntrants() error {
+	today := getToday(r.tx)
+	err := r.tx.Raw(loadEntrantsSQL, GetLatestOverdueDate(today), r.group.ID, getFullRefundStart(today)).Find(&r.entrants).Error
 	if err != nil {
 		return fmt.Errorf("list active quotas: %w", err)
 	}
@@ -73,11 +84,11 @@ func (r *drawRun) loadEntrants() error {
 	for _, entrant := range r.entrants {
 		entrant.bid = bids[entrant.QuotaID]
 	}
+	r.orderEligibleEntrants()
 	return err
 }
 
-// orderEntrants puts the eligible quotas in lottery order, which ends their right to a full refund.
-func (r *drawRun) orderEntrants() error {
+func (r *drawRun) orderEligibleEntrants() {
 	entrantsByNumber := make(map[int]*drawEntrant, len(r.entrants))
 	for _, entrant := range r.entrants {
 		if entrant.IsEligible {
@@ -88,7 +99,6 @@ func (r *drawRun) orderEntrants() error {
 	for _, number := range r.draw.LotteryOrder {
 		r.eligibleEntrants = append(r.eligibleEntrants, entrantsByNumber[number])
 	}
-	return r.selectNumbers(r.draw.LotteryOrder).Where("NOT has_entered_draw").Update("has_entered_draw", true).Error
 }
 
 // awardFromFund awards every fully paid quota, and then others in lottery order while the common
@@ -118,13 +128,9 @@ func (r *drawRun) awardFromFund() error {
 			awardedNumbers = append(awardedNumbers, entrant.Number)
 		}
 	}
-	return r.selectNumbers(awardedNumbers).Updates(map[string]any{
+	return r.tx.Model(&Quota{}).Where("group_id = ? AND number IN ?", r.group.ID, awardedNumbers).Updates(map[string]any{
 		"status": api.QuotaStatusAwarded, "letter_value_cents": creditValueCents, "letter_available_cents": creditValueCents,
 	}).Error
-}
-
-func (r *drawRun) selectNumbers(quotaNumbers []int) *gorm.DB {
-	return r.tx.Model(&Quota{}).Where("group_id = ? AND number IN ?", r.group.ID, quotaNumbers)
 }
 
 func (r *drawRun) recordAward(entrant *drawEntrant, kind api.DrawAwardKind, letterValueCents int64) {

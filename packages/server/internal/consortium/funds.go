@@ -50,7 +50,7 @@ func GetFunds(db *gorm.DB, group Group) (funds Funds, err error) {
 		return Funds{}, err
 	}
 	var refundableQuotas []Quota
-	err = db.Where("group_id = ? AND created_at >= ? AND status = 'active' AND NOT has_entered_draw", group.ID, getFullRefundStart(getToday(db))).
+	err = db.Where("group_id = ? AND created_at >= ? AND status = 'active' AND NOT is_full_refund_forfeited", group.ID, getFullRefundStart(getToday(db))).
 		Find(&refundableQuotas).Error
 	if err != nil {
 		return Funds{}, fmt.Errorf("list refundable quotas groupID=%s: %w", group.ID, err)

@@ -37,15 +37,16 @@ type Quota struct {
 	IsAutoDebitEnabled   bool
 	AutoDebitAttemptDate calendar.Date
 
-	HasEnteredDraw   bool
 	LetterValueCents int64
 	// LetterAvailableCents is the letter less unrefused disbursements and LetterAppliedCents.
 	LetterAvailableCents int64
 	LetterAppliedCents   int64
 
-	RefundCents  int64
-	RefundDate   calendar.Date
-	IsRefundPaid bool
+	// IsFullRefundForfeited means that the quota entered a draw within fullRefundDayCount days of joining.
+	IsFullRefundForfeited bool
+	RefundCents           int64
+	RefundDate            calendar.Date
+	IsRefundPaid          bool
 
 	CreatedAt time.Time
 }

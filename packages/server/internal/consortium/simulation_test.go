@@ -116,7 +116,7 @@ func TestGroupThroughItsWholeTerm(t *testing.T) {
 			`draws WHERE awards @> '[{"kind": "lottery"}]'`,
 			"instalment_payments WHERE fine_cents > 0",
 			"quotas WHERE status = 'defaulted'",
-			"quotas WHERE status = 'cancelled' AND has_entered_draw",
+			"quotas WHERE status = 'cancelled' AND refund_date > '2027-01-08'",
 		} {
 			assert.Positive(t, s.countRows(query), query)
 		}
