@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { RevealingScrollView } from './RevealingScrollView';
 import { useBottomMargin } from './Screen';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -25,9 +26,7 @@ export function BottomSheet({ isVisible, title, onClose, footer, isScrollable = 
           <IconButton icon="close" color="text" label={t('common.close')} onPress={onClose} />
         </Row>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <RevealingScrollView contentContainerStyle={styles.content}>{children}</RevealingScrollView>
         ) : (
           <View style={[styles.content, styles.flexible]}>{children}</View>
         )}

@@ -4,17 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { LargeAmount } from './Amount';
 import { Button } from './Button';
-import { ButtonRow } from './ButtonRow';
 import { DocumentSections } from './DocumentSections';
-import { ErrorNotice } from './ErrorNotice';
 import { IconTile } from './IconTile';
 import { Screen } from './Screen';
+import { SharePdfActions } from './SharePdfActions';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { spacing } from '../constants/theme';
-import { useAction } from '../hooks/useAction';
 import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
-import { sharePdf } from '../services/pdf';
 
 /**
  * A receipt that is hidden from screenshots and shared as a PDF. `lead` comes before the
@@ -25,23 +22,12 @@ import { sharePdf } from '../services/pdf';
 export function ReceiptLayout({ document, icon = 'checkmark', iconColor = 'positive', lead, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const share = useAction(() => sharePdf(document));
   useScreenCaptureBlock();
 
   const footer = (
-    <>
-      <ErrorNotice error={share.error} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          icon="share-outline"
-          label={t('common.sharePdf')}
-          isLoading={share.isRunning}
-          onPress={share.run}
-        />
-        <Button label={t('common.done')} onPress={navigation.goBack} />
-      </ButtonRow>
-    </>
+    <SharePdfActions document={document}>
+      <Button label={t('common.done')} onPress={navigation.goBack} />
+    </SharePdfActions>
   );
 
   return (

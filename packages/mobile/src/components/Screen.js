@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from './Notice';
+import { RevealingScrollView } from './RevealingScrollView';
 import { FlowHeader, TabHeader } from './ScreenHeader';
 import { sizes, spacing } from '../constants/theme';
 import { useAction } from '../hooks/useAction';
@@ -85,14 +86,13 @@ export function Screen({ title, actions, header, onBack, onClose, footer, onRefr
         </View>
       )}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <RevealingScrollView
           refreshControl={refreshControl}
           style={styles.body}
           contentContainerStyle={[styles.content, { paddingBottom: footer ? spacing.lg : listBottomPadding }]}
         >
           {children}
-        </ScrollView>
+        </RevealingScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
       )}

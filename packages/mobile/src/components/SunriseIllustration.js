@@ -1,10 +1,11 @@
-import { useId } from 'react';
+import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { LOGO_PATH } from '../constants/logo';
 import { useTheme } from '../hooks/useTheme';
 
+const MIN_HEIGHT = 96;
 const HORIZON_Y = 300;
 const FURROWS_PATH = Array.from({ length: 25 }, (_, index) => {
   const offset = index - 12;
@@ -16,8 +17,13 @@ const HILLS_PATH = `M0 270Q45 252 95 272Q150 298 195 298Q240 298 295 272Q345 252
 export function SunriseIllustration() {
   const { colors, isDark } = useTheme();
   const id = useId();
+  const [hasRoom, setHasRoom] = useState(true);
   return (
-    <View aria-hidden style={styles.frame}>
+    <View
+      aria-hidden
+      style={[styles.frame, !hasRoom && styles.invisible]}
+      onLayout={(event) => setHasRoom(event.nativeEvent.layout.height >= MIN_HEIGHT)}
+    >
       <Svg
         width="100%"
         height="100%"
@@ -59,5 +65,6 @@ export function SunriseIllustration() {
 }
 
 const styles = StyleSheet.create({
+  invisible: { opacity: 0 },
   frame: { flexGrow: 1, overflow: 'hidden' },
 });

@@ -1,14 +1,18 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Row } from '../Stack';
 import { FieldFrame } from './FieldFrame';
 import { OptionCard } from './OptionCard';
 
+const MIN_GRID_WIDTH = 360;
+
 /** A required choice among a few visible options, one per line or, with `isGrid`, two. */
 export function ChoiceField({ control, name, label, hint, options, isGrid = false }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = isGrid && width / fontScale >= MIN_GRID_WIDTH;
   const { field, fieldState } = useController({ control, name, rules: { required: t('validation.chooseOne') } });
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
@@ -19,7 +23,7 @@ export function ChoiceField({ control, name, label, hint, options, isGrid = fals
             {...option}
             isSelected={value === field.value}
             onPress={() => field.onChange(value)}
-            style={isGrid ? styles.gridOption : styles.listOption}
+            style={hasTwoColumns ? styles.gridOption : styles.listOption}
           />
         ))}
       </Row>
