@@ -22,14 +22,14 @@ func (a *App) ListSections() []backoffice.Section {
 	return slices.Concat(
 		customerpages.Pages{Customers: a.Customers}.ListSections(),
 		profilepages.Pages{Profiles: a.Profiles}.ListSections(),
-		paymentpages.Pages{Payments: a.Payments, Clearing: a.Clearing}.ListSections(),
+		paymentpages.Pages{Clearing: a.Clearing}.ListSections(),
 		billpages.Pages{Bills: a.Bills}.ListSections(),
 		consortiumpages.Pages{Consortiums: a.Consortiums}.ListSections(),
-		partnerpages.Pages{Partners: a.Partners}.ListSections(),
+		partnerpages.ListSections(),
 		investmentpages.Pages{Investments: a.Investments}.ListSections(),
 		supportpages.Pages{Support: a.Support}.ListSections(),
 		hedgepages.Pages{Hedges: a.Hedges, MarketData: a.MarketData}.ListSections(),
-		insurancepages.Pages{Insurance: a.Insurance}.ListSections(),
+		insurancepages.ListSections(),
 		staffpages.Pages{Staff: a.Staff, Origin: a.dependencies.Origin}.ListSections(),
 	)
 }

@@ -2,10 +2,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CLAIM_EVENT_ICONS } from './claimEventIcons';
-import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { ProposalHeading } from './ProposalHeading';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
+import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { DateField } from '../../components/form/DateField';
 import { PickerField } from '../../components/form/PickerField';
 import { buildTextRules } from '../../components/form/rules';

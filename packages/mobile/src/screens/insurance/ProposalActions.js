@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { buildPolicyDocument } from './buildPolicyDocument';
-import { DestructiveAction } from './DestructiveAction';
 import { useProposalWrite } from './proposalQueries';
 import { Button } from '../../components/Button';
+import { DestructiveAction } from '../../components/DestructiveAction';
 import { SharePdfActions } from '../../components/SharePdfActions';
 import { SubmitAction } from '../../components/SubmitAction';
 import { useAction } from '../../hooks/useAction';

@@ -1,12 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DestructiveAction } from './DestructiveAction';
-import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { ProposalFields } from './ProposalFields';
 import { allowEmptyFields, toApiFields, toFormValues } from './proposalForm';
 import { useProposalWrite } from './proposalQueries';
 import { TypeIntroduction } from './TypeIntroduction';
+import { DestructiveAction } from '../../components/DestructiveAction';
+import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { Screen } from '../../components/Screen';
 import { SubmitAction } from '../../components/SubmitAction';
 import { useFormAction } from '../../hooks/useFormAction';

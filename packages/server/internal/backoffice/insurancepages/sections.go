@@ -19,13 +19,8 @@ const (
 	maxQueueRowCount = 100
 )
 
-// Pages holds the service that the pages belong to.
-type Pages struct {
-	Insurance *insurance.Service
-}
-
 // ListSections returns the proposal queue and the claim notices.
-func (Pages) ListSections() []backoffice.Section {
+func ListSections() []backoffice.Section {
 	return []backoffice.Section{
 		{
 			TitleID: "backoffice.insurance.title",

@@ -11,13 +11,8 @@ import (
 
 const partnersPath = "/partners"
 
-// Pages holds the service that the pages belong to.
-type Pages struct {
-	Partners *partner.Service
-}
-
 // ListSections returns the partner list.
-func (Pages) ListSections() []backoffice.Section {
+func ListSections() []backoffice.Section {
 	return []backoffice.Section{{TitleID: "backoffice.partners.title", Role: staff.RoleOperator, Routes: []backoffice.Route{
 		{Path: partnersPath, BuildPage: buildPartnerListPage, Actions: map[string]backoffice.Action{"partner.create": createPartner}},
 		{Path: partnersPath + "/:id", BuildPage: buildPartnerPage, Actions: map[string]backoffice.Action{"partner.update": updatePartner}},

@@ -22,7 +22,6 @@ const (
 
 // Pages needs Clearing to undo the payment behind an approved return.
 type Pages struct {
-	Payments *payment.Service
 	Clearing *clearing.Service
 }
 

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '../../components/Dialog';
+import { Dialog } from './Dialog';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
@@ -28,10 +28,10 @@ export function DiscardChangesDialog({ hasChanges }) {
   return (
     <Dialog
       isVisible={backAction !== null}
-      title={t('insurance.discard.title')}
-      message={t('insurance.discard.message')}
-      action={{ variant: 'destructive', label: t('insurance.discard.confirm'), onPress: discardChanges }}
-      closeLabel={t('insurance.discard.keepEditing')}
+      title={t('discard.title')}
+      message={t('discard.message')}
+      action={{ variant: 'destructive', label: t('discard.confirm'), onPress: discardChanges }}
+      closeLabel={t('discard.keepEditing')}
       onClose={() => setBackAction(null)}
     />
   );

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { useAction } from '../../hooks/useAction';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { useAction } from '../hooks/useAction';
 
 /** A button whose write, `onConfirm`, runs only after the customer confirms it in a dialog. */
 export function DestructiveAction({ label, title, message, onConfirm }) {
