@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from './AmountRow';
 import { cacheOrder } from './cacheOrder';
 import { describeOperation, describeOrderStage } from './describeOrder';
 import { getProductRowProps } from './describeProduct';
-import { Amount } from '../../components/Amount';
-import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { formatRelativeDay } from '../../utils/dates';
 
@@ -15,18 +14,15 @@ export function OrderRow({ order }) {
   const navigation = useNavigation();
   const { stage, color } = describeOrderStage(order);
   return (
-    <ListRow
+    <AmountRow
       {...getProductRowProps(order.product)}
       subtitle={`${describeOperation(order)} · ${formatRelativeDay(order.createdAt)}`}
-      trailing={
-        <>
-          <Amount cents={order.amountCents} />
-          <Text variant="small" color={color}>
-            {t(`order.stages.${stage}`)}
-          </Text>
-        </>
-      }
+      amountCents={order.amountCents}
       onPress={() => navigation.navigate('Order', cacheOrder(order))}
-    />
+    >
+      <Text variant="small" color={color}>
+        {t(`order.stages.${stage}`)}
+      </Text>
+    </AmountRow>
   );
 }

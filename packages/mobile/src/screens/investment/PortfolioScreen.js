@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AllocationBar } from './AllocationBar';
+import { AmountRow } from './AmountRow';
 import { describeRiskWith, describeTerms, formatQuantity, getProductRowProps } from './describeProduct';
 import { ChartScreenSkeleton } from './HistoryChart';
 import { OrderRow } from './OrderRow';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { ValueChart } from './ValueChart';
-import { Amount } from '../../components/Amount';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
@@ -34,9 +35,7 @@ export function PortfolioScreen({ navigation }) {
   const portfolio = portfolioQuery.data;
 
   const profileButton = portfolio && (
-    <Touchable onPress={() => navigation.navigate('InvestorProfile')} style={styles.profileButton}>
-      <Badge label={t(`portfolio.profileBadge.${portfolio.investorProfile ?? 'none'}`)} />
-    </Touchable>
+    <ProfileButton investorProfile={portfolio.investorProfile} onPress={() => navigation.navigate('InvestorProfile')} />
   );
   const emptyState = (
     <EmptyState
@@ -62,6 +61,19 @@ export function PortfolioScreen({ navigation }) {
         {() => <PortfolioContent portfolio={portfolio} navigation={navigation} />}
       </QueryBoundary>
     </Screen>
+  );
+}
+
+function ProfileButton({ investorProfile, onPress }) {
+  const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
+  const label = t(`portfolio.profileBadge.${investorProfile ?? 'none'}`);
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.profileButton}>
+      <Badge
+        label={isNarrowScreen && investorProfile ? t(`investorProfile.profiles.${investorProfile}.name`) : label}
+      />
+    </Touchable>
   );
 }
 
@@ -105,12 +117,12 @@ function PortfolioContent({ portfolio, navigation }) {
 
 function PositionRow({ position: { product, quantity, marketValueCents }, onPress }) {
   return (
-    <ListRow
+    <AmountRow
       {...getProductRowProps(product)}
       subtitle={
         product.type === 'stock' ? describeRiskWith(product, formatQuantity(product, quantity)) : describeTerms(product)
       }
-      trailing={<Amount cents={marketValueCents} />}
+      amountCents={marketValueCents}
       onPress={onPress}
     />
   );

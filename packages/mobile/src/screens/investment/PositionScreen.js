@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatQuantity, formatUnitPrice, translateForProduct } from './describeProduct';
 import { ChartScreenSkeleton } from './HistoryChart';
@@ -9,11 +10,13 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ListCard } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
-import { ListRow } from '../../components/ListRow';
+import { Icon } from '../../components/Icon';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { spacing } from '../../constants/theme';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { getPosition } from '../../services/api/investments';
 import { formatDate } from '../../utils/dates';
@@ -97,18 +100,29 @@ function PositionFigures({ detail: { position, availableCents, reservedCents } }
 
 function LotRow({ lot }) {
   const { t } = useTranslation();
-  const subtitleLines = [
-    t('position.lotCost', { amount: formatCents(lot.costCents) }),
-    lot.releaseDate &&
-      t(lot.isLocked ? 'position.lockedUntil' : 'position.releasedOn', { date: formatDate(lot.releaseDate) }),
-  ];
+  const releaseColor = lot.isLocked ? 'warning' : 'positive';
   return (
-    <ListRow
-      icon={lot.isLocked ? 'lock-closed-outline' : 'calendar-outline'}
-      iconColor={lot.isLocked ? 'warning' : 'accentText'}
-      title={formatDate(lot.purchasedAt)}
-      subtitle={subtitleLines.filter(Boolean).join('\n')}
-      trailing={<Amount cents={lot.marketValueCents} />}
-    />
+    <Column accessible gap="xs" style={styles.lot}>
+      <Row gap="xs" isWrapping justify="space-between">
+        <Text weight="medium">{formatDate(lot.purchasedAt)}</Text>
+        <Amount cents={lot.marketValueCents} />
+      </Row>
+      <Text variant="caption" color="textSecondary">
+        {t('position.lotCost', { amount: formatCents(lot.costCents) })}
+      </Text>
+      {lot.releaseDate && (
+        <Row gap="xs">
+          <Icon name={lot.isLocked ? 'lock-closed-outline' : 'lock-open-outline'} color={releaseColor} size={16} />
+          <Text variant="caption" color={releaseColor} style={styles.releaseDate}>
+            {t(lot.isLocked ? 'position.lockedUntil' : 'position.releasedOn', { date: formatDate(lot.releaseDate) })}
+          </Text>
+        </Row>
+      )}
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  lot: { paddingVertical: spacing.md },
+  releaseDate: { flexShrink: 1 },
+});
