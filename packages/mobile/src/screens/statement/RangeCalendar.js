@@ -26,7 +26,8 @@ function buildPaperTheme(baseTheme, { colors }) {
       primaryContainer: colors.border,
       onPrimaryContainer: colors.text,
       onSurface: colors.text,
-      onSurfaceVariant: colors.textSecondary,
+      // The calendar draws month names at 70% opacity, too faint for the secondary text colour.
+      onSurfaceVariant: colors.text,
       elevation: { ...baseTheme.colors.elevation, level3: colors.surface },
     },
   };

@@ -8,9 +8,8 @@ import { buildListItems } from './buildListItems';
 import { PeriodSummary, PeriodTotalsSkeleton } from './PeriodSummary';
 import { StatementEmptyState } from './StatementEmptyState';
 import { fetchStatementPage, getStatementKey } from './statementQuery';
-import { Button } from '../../components/Button';
 import { Card, ListCardItem } from '../../components/Card';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { NextPageFooter } from '../../components/NextPageFooter';
 import { QueryFallback, StaleDataNotice } from '../../components/QueryBoundary';
 import { useListBottomPadding, useRefreshControl } from '../../components/Screen';
 import { SectionHeader } from '../../components/Section';
@@ -36,24 +35,8 @@ function renderItem({ item }) {
   );
 }
 
-/** Scrolling loads the next page. The button shows its progress, and resumes after a failure or offline. */
-function NextPageFooter({ query }) {
-  const { t } = useTranslation();
-  return (
-    <Column gap="md" style={styles.footer}>
-      <ErrorNotice error={query.nextPageError} />
-      <Button
-        requiresConnection
-        variant="secondary"
-        label={t('statement.loadMore')}
-        isLoading={query.isLoadingNextPage}
-        onPress={query.loadNextPage}
-      />
-    </Column>
-  );
-}
-
 export function StatementList({ filter, onChoosePeriod }) {
+  const { t } = useTranslation();
   const query = usePagedQuery(getStatementKey(filter), (cursor) => fetchStatementPage(filter, cursor));
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useListBottomPadding();
@@ -90,7 +73,7 @@ export function StatementList({ filter, onChoosePeriod }) {
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder}
-      ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : null}
+      ListFooterComponent={<NextPageFooter query={query} label={t('statement.loadMore')} />}
       refreshControl={refreshControl}
       // FlashList reports the end again after each render, which would repeat a failing request forever.
       onEndReached={query.nextPageError ? undefined : query.loadNextPage}
@@ -106,5 +89,4 @@ export function StatementList({ filter, onChoosePeriod }) {
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.xs },
   dayHeading: { paddingTop: spacing.lg, paddingBottom: spacing.md },
-  footer: { paddingTop: spacing.lg },
 });
