@@ -35,5 +35,5 @@ func abortResponse(writer http.ResponseWriter) error {
 }
 
 func (e export) getFileName(extension string) string {
-	return fmt.Sprintf("porteira_%s_%s.%s", calendar.GetDate(e.period.start), calendar.GetDate(e.period.end).AddDays(-1), extension)
+	return fmt.Sprintf("porteira_%s_%s.%s", calendar.GetDate(e.period.Start), calendar.GetDate(e.period.End).AddDays(-1), extension)
 }

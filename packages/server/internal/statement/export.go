@@ -20,14 +20,14 @@ type export struct {
 	db                  *gorm.DB
 	accountID           uuid.UUID
 	accountNumber       string
-	period              period
+	period              Period
 	openingBalanceCents int64
 	createdAt           time.Time
 }
 
 func (s *Service) prepareExport(ctx context.Context, accountID uuid.UUID, from, to calendar.Date) (export, error) {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
-	period, err := resolvePeriod(from, to, calendar.GetDate(now), maxExportDayCount)
+	period, err := ResolvePeriod(from, to, calendar.GetDate(now), maxExportDayCount)
 	if err != nil {
 		return export{}, err
 	}
@@ -36,7 +36,7 @@ func (s *Service) prepareExport(ctx context.Context, accountID uuid.UUID, from, 
 	err = db.Raw(`
 		SELECT number, balance_cents - (
 			SELECT coalesce(sum(amount_cents), 0)::bigint FROM transactions WHERE account_id = accounts.id AND created_at >= ?
-		) FROM accounts WHERE id = ?`, period.start, accountID).Row().Scan(&prepared.accountNumber, &prepared.openingBalanceCents)
+		) FROM accounts WHERE id = ?`, period.Start, accountID).Row().Scan(&prepared.accountNumber, &prepared.openingBalanceCents)
 	if err != nil {
 		return export{}, fmt.Errorf("read opening balance accountID=%s: %w", accountID, err)
 	}
@@ -46,11 +46,11 @@ func (s *Service) prepareExport(ctx context.Context, accountID uuid.UUID, from, 
 // visitTransactions calls visit for each transaction, oldest first. It reads in batches, so a slow
 // download holds one batch in memory and no database connection.
 func (e export) visitTransactions(visit func(ledger.Transaction) error) error {
-	cursor := database.Cursor{CreatedAt: e.period.start}
+	cursor := database.Cursor{CreatedAt: e.period.Start}
 	for {
 		var batch []ledger.Transaction
 		err := e.db.Omit("details").
-			Where("account_id = ? AND (created_at, id) > (?, ?) AND created_at < ?", e.accountID, cursor.CreatedAt, cursor.ID, e.period.end).
+			Where("account_id = ? AND (created_at, id) > (?, ?) AND created_at < ?", e.accountID, cursor.CreatedAt, cursor.ID, e.period.End).
 			Order("created_at, id").Limit(exportBatchSize).Find(&batch).Error
 		if err != nil {
 			return fmt.Errorf("read export batch accountID=%s: %w", e.accountID, err)

@@ -92,12 +92,12 @@ const ofxFooterFormat = `</BANKTRANLIST>
 var ofxEscaper = strings.NewReplacer("&", "&amp;", "<", "&lt;", ">", "&gt;")
 
 func (e export) writeOFX(ctx context.Context, output io.Writer) error {
-	closingTime := e.period.end.Add(-time.Second)
+	closingTime := e.period.End.Add(-time.Second)
 	if closingTime.After(e.createdAt) {
 		closingTime = e.createdAt
 	}
 	_, err := fmt.Fprintf(output, ofxHeaderFormat, formatOFXTime(e.createdAt),
-		payment.OwnBankCode, ledger.Branch, e.accountNumber, formatOFXTime(e.period.start), formatOFXTime(closingTime))
+		payment.OwnBankCode, ledger.Branch, e.accountNumber, formatOFXTime(e.period.Start), formatOFXTime(closingTime))
 	if err != nil {
 		return err
 	}

@@ -21,13 +21,13 @@ const (
 	maxExportDayCount = 366
 )
 
-// period is the instants in [start, end).
-type period struct {
-	start, end time.Time
+// Period is the instants in [Start, End).
+type Period struct {
+	Start, End time.Time
 }
 
-// resolvePeriod converts inclusive dates. A zero to is today; a zero from gives defaultDayCount days.
-func resolvePeriod(from, to, today calendar.Date, maxDayCount int) (period, error) {
+// ResolvePeriod converts inclusive dates. A zero to is today; a zero from gives defaultDayCount days.
+func ResolvePeriod(from, to, today calendar.Date, maxDayCount int) (Period, error) {
 	if to.IsZero() {
 		to = today
 	}
@@ -35,10 +35,10 @@ func resolvePeriod(from, to, today calendar.Date, maxDayCount int) (period, erro
 		from = to.AddDays(1 - defaultDayCount)
 	}
 	if from.After(to) {
-		return period{}, ErrPeriodReversed.WithField("from")
+		return Period{}, ErrPeriodReversed.WithField("from")
 	}
 	if to.CountDaysSince(from)+1 > maxDayCount {
-		return period{}, ErrPeriodTooLong.WithParams(locale.NewIntegerParam("maxDayCount", maxDayCount)).WithField("from")
+		return Period{}, ErrPeriodTooLong.WithParams(locale.NewIntegerParam("maxDayCount", maxDayCount)).WithField("from")
 	}
-	return period{start: from.ToInstant(0, 0), end: to.AddDays(1).ToInstant(0, 0)}, nil
+	return Period{Start: from.ToInstant(0, 0), End: to.AddDays(1).ToInstant(0, 0)}, nil
 }

@@ -23,17 +23,17 @@ type Service struct {
 
 // ListTransactions returns one page of the statement, newest first.
 func (s *Service) ListTransactions(ctx context.Context, accountID uuid.UUID, params api.ListTransactionsParams) (api.TransactionPage, error) {
-	period, err := resolvePeriod(params.From, params.To, calendar.GetDate(s.Clock.Now()), maxQueryDayCount)
+	period, err := ResolvePeriod(params.From, params.To, calendar.GetDate(s.Clock.Now()), maxQueryDayCount)
 	if err != nil {
 		return api.TransactionPage{}, err
 	}
 	db, searchText := s.DB.WithContext(ctx), usertext.FoldText(params.Search)
-	query := db.Where("account_id = ? AND created_at >= ?", accountID, period.start)
+	query := db.Where("account_id = ? AND created_at >= ?", accountID, period.Start)
 	// A cursor replaces the period's end. Given both upper bounds, PostgreSQL starts the index scan
 	// at the period's end and steps over every earlier page.
 	isFirstPage := params.Cursor == ""
 	if isFirstPage {
-		query = query.Where("created_at < ?", period.end)
+		query = query.Where("created_at < ?", period.End)
 	}
 	switch params.Direction {
 	case api.TransactionDirectionIn:
@@ -57,7 +57,7 @@ func (s *Service) ListTransactions(ctx context.Context, accountID uuid.UUID, par
 }
 
 // summarizePeriod reads only columns of the index transactions_statement.
-func summarizePeriod(db *gorm.DB, accountID uuid.UUID, period period) (totals *api.StatementTotals, isAccountEmpty bool, err error) {
+func summarizePeriod(db *gorm.DB, accountID uuid.UUID, period Period) (totals *api.StatementTotals, isAccountEmpty bool, err error) {
 	var summary struct {
 		api.StatementTotals
 		IsAccountEmpty bool
@@ -67,7 +67,7 @@ func summarizePeriod(db *gorm.DB, accountID uuid.UUID, period period) (totals *a
 			coalesce(-sum(amount_cents) FILTER (WHERE amount_cents < 0), 0)::bigint AS out_cents,
 			(SELECT max(created_at) FROM transactions WHERE account_id = ?) IS NULL AS is_account_empty
 		FROM transactions WHERE account_id = ? AND created_at >= ? AND created_at < ?`,
-		accountID, accountID, period.start, period.end).Find(&summary).Error
+		accountID, accountID, period.Start, period.End).Find(&summary).Error
 	if err != nil {
 		return nil, false, fmt.Errorf("sum period accountID=%s: %w", accountID, err)
 	}
