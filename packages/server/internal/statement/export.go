@@ -66,3 +66,7 @@ func (e export) visitTransactions(visit func(ledger.Transaction) error) error {
 		cursor = batch[exportBatchSize-1].GetCursor()
 	}
 }
+
+func (e export) getFileName(extension string) string {
+	return fmt.Sprintf("porteira_%s_%s.%s", calendar.GetDate(e.period.Start), calendar.GetDate(e.period.End).AddDays(-1), extension)
+}

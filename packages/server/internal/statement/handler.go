@@ -2,10 +2,12 @@ package statement
 
 import (
 	"context"
+	"net/http"
 
 	"porteira/server/internal/api"
 	"porteira/server/internal/auth"
 	"porteira/server/internal/csvexport"
+	"porteira/server/internal/download"
 )
 
 // Handler serves statement operations.
@@ -23,10 +25,21 @@ func (h Handler) GetTransaction(ctx context.Context, request api.GetTransactionR
 
 func (h Handler) ExportStatementCsv(ctx context.Context, request api.ExportStatementCsvRequestObject) (api.ExportStatementCsvResponseObject, error) {
 	export, err := h.Service.prepareExport(ctx, auth.GetPrincipal(ctx).AccountID, request.Params.From, request.Params.To)
-	return newDownload(ctx, export.getFileName("csv"), csvexport.ContentType, export.writeCSV), err
+	return exportResponse(download.NewResponse(ctx, export.getFileName("csv"), csvexport.ContentType, export.writeCSV)), err
 }
 
 func (h Handler) ExportStatementOfx(ctx context.Context, request api.ExportStatementOfxRequestObject) (api.ExportStatementOfxResponseObject, error) {
 	export, err := h.Service.prepareExport(ctx, auth.GetPrincipal(ctx).AccountID, request.Params.From, request.Params.To)
-	return newDownload(ctx, export.getFileName("ofx"), ofxContentType, export.writeOFX), err
+	return exportResponse(download.NewResponse(ctx, export.getFileName("ofx"), ofxContentType, export.writeOFX)), err
+}
+
+// exportResponse adapts a download to the generated response interfaces.
+type exportResponse download.Response
+
+func (r exportResponse) VisitExportStatementCsvResponse(writer http.ResponseWriter) error {
+	return r(writer)
+}
+
+func (r exportResponse) VisitExportStatementOfxResponse(writer http.ResponseWriter) error {
+	return r(writer)
 }
