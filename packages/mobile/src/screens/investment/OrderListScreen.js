@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { OrderRow } from './OrderRow';
-import { Button } from '../../components/Button';
 import { ListCardItem } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { NextPageFooter } from '../../components/NextPageFooter';
 import { QueryBoundary, StaleDataNotice } from '../../components/QueryBoundary';
 import { Screen, useListBottomPadding, useRefreshControl } from '../../components/Screen';
 import { Column } from '../../components/Stack';
@@ -45,18 +44,6 @@ function OrderList({ query }) {
   const { t } = useTranslation();
   const paddingBottom = useListBottomPadding();
   const refreshControl = useRefreshControl(query.refetch);
-  const footer = query.hasNextPage && (
-    <Column gap="md" style={styles.footer}>
-      <ErrorNotice error={query.nextPageError} />
-      <Button
-        requiresConnection
-        variant="secondary"
-        label={t('order.showOlder')}
-        isLoading={query.isLoadingNextPage}
-        onPress={query.loadNextPage}
-      />
-    </Column>
-  );
   return (
     <FlashList
       data={query.items}
@@ -71,7 +58,7 @@ function OrderList({ query }) {
           <StaleDataNotice query={query} />
         </Column>
       }
-      ListFooterComponent={footer}
+      ListFooterComponent={<NextPageFooter query={query} label={t('order.showOlder')} />}
       refreshControl={refreshControl}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
     />
@@ -80,5 +67,4 @@ function OrderList({ query }) {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.sm },
-  footer: { paddingTop: spacing.lg },
 });

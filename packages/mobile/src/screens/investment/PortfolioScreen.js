@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AllocationBar } from './AllocationBar';
 import { AmountRow } from './AmountRow';
-import { describeRiskWith, describeTerms, formatQuantity, getProductRowProps } from './describeProduct';
+import { describeRiskWith, describeTerms, formatQuantity, getProductRowProps, TYPE_COLORS } from './describeProduct';
 import { ChartScreenSkeleton } from './HistoryChart';
 import { OrderRow } from './OrderRow';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { ValueChart } from './ValueChart';
+import { AllocationBar } from '../../components/AllocationBar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
@@ -80,10 +80,15 @@ function ProfileButton({ investorProfile, onPress }) {
 function PortfolioContent({ portfolio, navigation }) {
   const { t } = useTranslation();
   const { history, marketValueCents, gainCents, allocations, positions, openOrders } = portfolio;
+  const segments = allocations.map(({ type, pct }) => ({
+    label: t(`investment.types.${type}`),
+    pct,
+    color: TYPE_COLORS[type],
+  }));
   return (
     <>
       <ValueChart history={history} marketValueCents={marketValueCents} gainCents={gainCents} />
-      {allocations.length > 0 && <AllocationBar allocations={allocations} />}
+      {segments.length > 0 && <AllocationBar segments={segments} />}
       <Section
         title={t('portfolio.positions')}
         actionLabel={t('portfolio.browseProducts')}
