@@ -43,7 +43,7 @@ test('personal data of a company with the longest name', async ({ app, dev, page
   await openSetting(app, t('profile.personalData.title'));
   await captureScreen(page, 'personal-data-1');
   await app.pressButton(t('profile.activity.change'));
-  await app.chooseOption(t('profile.activities.crops'));
+  await app.chooseOption(t('onboarding.activities.crops'));
   await captureScreen(page, 'personal-data-2-activity');
   await app.pressButton(t('common.close'));
   await app.pressButton(t('profile.phoneChange.title'));
