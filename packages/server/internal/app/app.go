@@ -109,7 +109,7 @@ func New(dependencies Dependencies) (*App, error) {
 	app.Hedges = &hedge.Service{Services: services}
 	app.Insurance = &insurance.Service{Services: services}
 	app.Support = &support.Service{Services: services, Consortiums: app.Consortiums, Hedges: app.Hedges, Insurance: app.Insurance}
-	app.Forecasts = &forecast.Service{Services: services, Consortiums: app.Consortiums, Investments: app.Investments, Hedges: app.Hedges}
+	app.Forecasts = &forecast.Service{Services: services, Hedges: app.Hedges}
 	app.Customers = &customer.Service{
 		Services:          services,
 		Documents:         dependencies.Documents,

@@ -23,7 +23,7 @@ func (a *App) ListSections() []backoffice.Section {
 		customerpages.Pages{Customers: a.Customers}.ListSections(),
 		profilepages.Pages{Profiles: a.Profiles}.ListSections(),
 		paymentpages.Pages{Clearing: a.Clearing}.ListSections(),
-		billpages.Pages{Bills: a.Bills}.ListSections(),
+		billpages.ListSections(),
 		consortiumpages.Pages{Consortiums: a.Consortiums}.ListSections(),
 		partnerpages.ListSections(),
 		investmentpages.Pages{Investments: a.Investments}.ListSections(),

@@ -3,19 +3,13 @@ package billpages
 
 import (
 	"porteira/server/internal/backoffice"
-	"porteira/server/internal/bill"
 	"porteira/server/internal/staff"
 )
 
 const registryPath = "/bills"
 
-// Pages serves the bill registry.
-type Pages struct {
-	Bills *bill.Service
-}
-
 // ListSections returns the bill registry.
-func (p Pages) ListSections() []backoffice.Section {
+func ListSections() []backoffice.Section {
 	return []backoffice.Section{
 		{TitleID: "backoffice.bills.title", Role: staff.RoleOperator, Routes: []backoffice.Route{
 			{Path: registryPath, BuildPage: buildRegistryPage, Actions: map[string]backoffice.Action{"bill.register": registerBill}},
