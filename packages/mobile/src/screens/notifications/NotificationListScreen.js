@@ -4,11 +4,10 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { NotificationRow } from './NotificationRow';
 import { ReminderOffer } from './ReminderCard';
 import { useNewNotificationIds } from './useNewNotificationIds';
-import { Button } from '../../components/Button';
 import { ListCardItem } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { IconButton } from '../../components/IconButton';
+import { NextPageFooter } from '../../components/NextPageFooter';
 import { QueryFallback, StaleDataNotice } from '../../components/QueryBoundary';
 import { Screen, useListBottomPadding, useRefreshControl } from '../../components/Screen';
 import { SectionHeader } from '../../components/Section';
@@ -63,7 +62,7 @@ export function NotificationListScreen({ navigation }) {
         renderItem={renderNotification}
         ListHeaderComponent={query.data && header}
         ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
-        ListFooterComponent={query.hasNextPage && <NextPageFooter query={query} />}
+        ListFooterComponent={<NextPageFooter query={query} label={t('notifications.loadMore')} />}
         onEndReached={() => !query.nextPageError && query.loadNextPage()}
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom }]}
@@ -80,24 +79,7 @@ function renderNotification({ item, index, section }) {
   );
 }
 
-function NextPageFooter({ query }) {
-  const { t } = useTranslation();
-  return (
-    <Column gap="md" style={styles.footer}>
-      <ErrorNotice error={query.nextPageError} />
-      <Button
-        requiresConnection
-        variant="pill"
-        label={t('notifications.loadMore')}
-        isLoading={query.isLoadingNextPage}
-        onPress={query.loadNextPage}
-      />
-    </Column>
-  );
-}
-
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   sectionHeader: { paddingTop: spacing.lg, paddingBottom: spacing.md },
-  footer: { paddingTop: spacing.lg },
 });
