@@ -25,10 +25,11 @@ var (
 	ErrNewPasskeyRejected  = apierror.Define(http.StatusUnprocessableEntity, "new_passkey_rejected")
 )
 
+const purposeAddPasskey auth.Purpose = "add_passkey"
+
 const (
-	purposeAddPasskey auth.Purpose = "add_passkey"
-	maxPasskeyCount                = 10
-	passkeysLink                   = "profile/passkeys"
+	maxPasskeyCount = 10
+	passkeysLink    = "profile/passkeys"
 )
 
 // BeginPasskeyRegistration checks the passkey limit first, so that the phone does not create a
