@@ -197,11 +197,46 @@ components:
       example: *farmProperty
     AnnotationCategory:
       type: string
-      enum: [cattle_sale, grain_sale, feed, seed_fertilizer, veterinary, fuel, labour, machinery, lease, taxes, personal, own_transfer, other]
+      enum:
+        [
+          cattle_sale,
+          grain_sale,
+          feed,
+          seed_fertilizer,
+          veterinary,
+          fuel,
+          labour,
+          machinery,
+          lease,
+          taxes,
+          personal,
+          own_transfer,
+          other,
+        ]
     CashBookCategory:
       type: string
       description: An AnnotationCategory, or one that the server derives from the transaction.
-      enum: [cattle_sale, grain_sale, feed, seed_fertilizer, veterinary, fuel, labour, machinery, lease, taxes, personal, own_transfer, other, investment, consortium, hedge, reversal, unclassified]
+      enum:
+        [
+          cattle_sale,
+          grain_sale,
+          feed,
+          seed_fertilizer,
+          veterinary,
+          fuel,
+          labour,
+          machinery,
+          lease,
+          taxes,
+          personal,
+          own_transfer,
+          other,
+          investment,
+          consortium,
+          hedge,
+          reversal,
+          unclassified,
+        ]
     AnnotationDocumentType: { type: string, enum: [nota_fiscal, invoice, receipt, contract, payroll, other] }
     Annotation:
       type: object

@@ -4,7 +4,13 @@ paths:
       operationId: getForecast
       summary: Project the balance from today, with every known future movement and planned entry.
       parameters:
-        - { name: monthCount, in: query, required: true, schema: { type: integer, minimum: 1, maximum: 12 }, example: 6 }
+        - {
+            name: monthCount,
+            in: query,
+            required: true,
+            schema: { type: integer, minimum: 1, maximum: 12 },
+            example: 6,
+          }
       responses:
         '200':
           description: The projection.
@@ -126,10 +132,22 @@ components:
       properties:
         startDate: { type: string, format: date }
         lowestBalanceCents: { $ref: '#/components/schemas/Cents' }
-        recoveryDate: { type: string, format: date, description: 'The first day that is not negative, if there is one.' }
+        recoveryDate:
+          { type: string, format: date, description: 'The first day that is not negative, if there is one.' }
     Forecast:
       type: object
-      required: [startDate, endDate, balanceCents, dailyBalancesCents, lowestBalanceCents, lowestBalanceDate, negativePeriods, movements, plannedEntries]
+      required:
+        [
+          startDate,
+          endDate,
+          balanceCents,
+          dailyBalancesCents,
+          lowestBalanceCents,
+          lowestBalanceDate,
+          negativePeriods,
+          movements,
+          plannedEntries,
+        ]
       properties:
         startDate: { type: string, format: date }
         endDate: { type: string, format: date }
