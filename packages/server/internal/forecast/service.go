@@ -12,6 +12,7 @@ import (
 	"porteira/server/internal/consortium"
 	"porteira/server/internal/core"
 	"porteira/server/internal/hedge"
+	"porteira/server/internal/investment"
 	"porteira/server/internal/ledger"
 )
 
@@ -20,7 +21,9 @@ const previewMonthCount = 12
 // Service builds forecasts.
 type Service struct {
 	core.Services
-	Hedges *hedge.Service
+	Consortiums *consortium.Service
+	Investments *investment.Service
+	Hedges      *hedge.Service
 }
 
 func (s *Service) getForecast(ctx context.Context, accountID uuid.UUID, monthCount int) (api.Forecast, error) {
