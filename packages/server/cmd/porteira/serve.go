@@ -5,6 +5,8 @@ import (
 	"errors"
 	"net"
 	"net/http"
+	"os"
+	"runtime/debug"
 
 	"golang.org/x/sync/errgroup"
 
@@ -12,7 +14,13 @@ import (
 	"porteira/server/internal/metrics"
 )
 
+// The live heap is about 15 MB, so the default of 100 spends a tenth of the CPU time collecting.
+const gcPercent = 300
+
 func runServe(ctx context.Context, _ []string) error {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(gcPercent)
+	}
 	return runWithApp(ctx, func(application *app.App, config app.Config) error {
 		serverMetrics, err := metrics.New(application.DB, application.ListJobs())
 		if err != nil {

@@ -58,7 +58,7 @@ func executeOnce[Result any](ctx context.Context, db *gorm.DB, effect Effect[Res
 		if record.Result, record.Refusal, err = runEffect(tx, effect); err != nil {
 			return err
 		}
-		return filterByKey(tx, record).Select("result", "refusal").Updates(&record).Error
+		return storeOutcome(tx, record)
 	})
 
 	var result Result
@@ -84,11 +84,16 @@ func claimKey(tx *gorm.DB, record *idempotencyRecord) (isNewKey bool, err error)
 	if insertion.RowsAffected == 1 {
 		return true, nil
 	}
-	return false, filterByKey(tx, *record).Take(record).Error
+	return false, tx.Where("customer_id = ? AND key = ?", record.CustomerID, record.Key).Take(record).Error
 }
 
-func filterByKey(tx *gorm.DB, record idempotencyRecord) *gorm.DB {
-	return tx.Where("customer_id = ? AND key = ?", record.CustomerID, record.Key)
+// storeOutcome is an upsert because that always uses the primary key. The cached plan of an UPDATE
+// scans the whole table if it was made while the table was small.
+func storeOutcome(tx *gorm.DB, record idempotencyRecord) error {
+	return tx.Clauses(clause.OnConflict{
+		Columns:   []clause.Column{{Name: "customer_id"}, {Name: "key"}},
+		DoUpdates: clause.AssignmentColumns([]string{"result", "refusal"}),
+	}).Create(&record).Error
 }
 
 // runEffect rolls back everything that a refused effect wrote, and leaves the transaction usable.

@@ -17,6 +17,14 @@ type Entry struct {
 	reversedEntryID *uuid.UUID
 }
 
+func (e Entry) listAccountIDs() []uuid.UUID {
+	accountIDs := make([]uuid.UUID, len(e.Movements))
+	for index, movement := range e.Movements {
+		accountIDs[index] = movement.AccountID
+	}
+	return accountIDs
+}
+
 // Movement is a posting to a customer's account. It becomes one Transaction.
 type Movement struct {
 	AccountID                uuid.UUID

@@ -10,11 +10,7 @@ import (
 
 // PostEntry locks the entry's accounts and posts it. It returns one transaction per movement, in order.
 func PostEntry(tx *gorm.DB, entry Entry) ([]Transaction, error) {
-	var accountIDs []uuid.UUID
-	for _, movement := range entry.Movements {
-		accountIDs = append(accountIDs, movement.AccountID)
-	}
-	locked, err := LockAccounts(tx, accountIDs...)
+	locked, err := LockAccounts(tx, entry.listAccountIDs()...)
 	if err != nil {
 		return nil, err
 	}

@@ -28,14 +28,15 @@ const writeEntrySQL = `
 	UPDATE accounts
 	SET balance_cents = balance_cents + (SELECT sum(amount_cents) FROM posting WHERE account_id = accounts.id),
 		updated_at = (SELECT created_at FROM entry)
-	WHERE id = ANY (ARRAY(SELECT account_id FROM posting))`
+	WHERE id IN ?`
 
 func (l *LockedAccounts) writeEntry(entryID uuid.UUID, entry Entry, transactions []Transaction) error {
 	postingsJSON, err := json.Marshal(listPostingRows(entry))
 	if err != nil {
 		return err
 	}
-	if err := l.tx.Exec(writeEntrySQL, entryID, entry.reversedEntryID, l.LockedAt, string(postingsJSON)).Error; err != nil {
+	err = l.tx.Exec(writeEntrySQL, entryID, entry.reversedEntryID, l.LockedAt, string(postingsJSON), entry.listAccountIDs()).Error
+	if err != nil {
 		return fmt.Errorf("write entry id=%s: %w", entryID, err)
 	}
 	if len(transactions) == 0 {
