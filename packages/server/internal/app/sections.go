@@ -26,7 +26,7 @@ func (a *App) ListSections() []backoffice.Section {
 		billpages.ListSections(),
 		consortiumpages.Pages{Consortiums: a.Consortiums}.ListSections(),
 		partnerpages.ListSections(),
-		investmentpages.Pages{Investments: a.Investments}.ListSections(),
+		investmentpages.ListSections(),
 		supportpages.Pages{Support: a.Support}.ListSections(),
 		hedgepages.Pages{Hedges: a.Hedges, MarketData: a.MarketData}.ListSections(),
 		insurancepages.ListSections(),

@@ -17,13 +17,8 @@ const (
 	cdiRatesPath = "/cdi-rates"
 )
 
-// Pages builds the investment section.
-type Pages struct {
-	Investments *investment.Service
-}
-
 // ListSections returns the investment section, which opens on the products.
-func (Pages) ListSections() []backoffice.Section {
+func ListSections() []backoffice.Section {
 	type actions = map[string]backoffice.Action
 	return []backoffice.Section{{
 		TitleID: "backoffice.investments.title",
