@@ -82,7 +82,7 @@ func (r *faultRun) joinGroup(t *testing.T, tx *gorm.DB, settings consortium.Grou
 	for _, member := range r.members {
 		joined, err := consortium.JoinGroup(t.Context(), tx, member.AccountID, api.QuotaRequest{GroupID: group.ID, IsAutoDebitEnabled: isAutoDebitEnabled})
 		require.NoError(t, err)
-		quotaIDs = append(quotaIDs, joined.Quota.ID)
+		quotaIDs = append(quotaIDs, joined.ID)
 	}
 	return group.ID, quotaIDs
 }

@@ -60,8 +60,15 @@ export function Chips({ options, value, onChange, children }) {
 const useStyles = createThemedStyles((colors) => ({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  chip: { minHeight: 40, paddingHorizontal: 14, borderWidth: 1, borderColor: colors.border, borderRadius: radii.pill },
+  touchTarget: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },
+  chip: {
+    minHeight: 40,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+  },
   selectedChip: { borderColor: colors.accent, backgroundColor: colors.accent },
-  label: { fontSize: 14 },
+  label: { flexShrink: 1, fontSize: 14 },
 }));

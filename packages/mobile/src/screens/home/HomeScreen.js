@@ -14,6 +14,7 @@ import { useCustomer } from '../../hooks/useCustomer';
 import { useHomeQuery } from '../../hooks/useHomeQuery';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useIsOffline } from '../../stores/connectivityStore';
+import { ForecastLink } from '../forecast/ForecastLink';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -47,6 +48,7 @@ export function HomeScreen() {
           <ListSkeleton />
         </Skeleton>
       )}
+      <ForecastLink />
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { finishFlow } from '../../navigation/actions';
 import { buildOrderRequest } from '../../services/api/investments';
 import { formatDate } from '../../utils/dates';
+import { ForecastWarning } from '../forecast/ForecastWarning';
 
 export function OrderReviewScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -50,6 +51,7 @@ export function OrderReviewScreen({ navigation, route }) {
           message={t('order.lockNotice', { date: formatDate(execution.releaseDate) })}
         />
       )}
+      {execution.releaseDate && <ForecastWarning debitCents={amountCents} untilDate={execution.releaseDate} />}
       <ProductCard product={product} />
       <DocumentSections sections={[buildExecutionSection(preview)]} />
       {execution.isEstimate && <Notice message={t('order.estimateNotice')} />}

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { getTransaction } from '../../services/api/transactions';
 import { useIsOffline } from '../../stores/connectivityStore';
+import { TransactionAnnotation } from '../cashBook/TransactionAnnotation';
 
 const STATUS_ICONS = {
   completed: { icon: 'checkmark', iconColor: 'positive' },
@@ -41,6 +42,8 @@ export function ReceiptScreen({ route }) {
           <SourceLink transaction={transaction} />
         </>
       }
-    />
+    >
+      <TransactionAnnotation transaction={transaction} />
+    </ReceiptLayout>
   );
 }

@@ -1,6 +1,5 @@
 import { sendRequest } from './client';
-
-const EXPORT_TIMEOUT_MS = 120_000;
+import { LONG_RUNNING_TIMEOUT_MS } from '../../constants/timing';
 
 /** @returns {Promise<import('./schema').Transaction>} */
 export function getTransaction(transactionId) {
@@ -21,5 +20,5 @@ export function listTransactions(params) {
  * @returns {Promise<string>} The file's text.
  */
 export function exportStatement(format, dates) {
-  return sendRequest({ url: `/statement/${format}`, params: dates, timeout: EXPORT_TIMEOUT_MS });
+  return sendRequest({ url: `/statement/${format}`, params: dates, timeout: LONG_RUNNING_TIMEOUT_MS });
 }

@@ -1,5 +1,5 @@
 import { sendRequest } from './client';
-import { UPLOAD_TIMEOUT_MS } from '../../constants/timing';
+import { LONG_RUNNING_TIMEOUT_MS } from '../../constants/timing';
 
 /**
  * @typedef {object} Upload
@@ -18,7 +18,7 @@ export function sendUpload(request, { fields, onProgress }) {
   return sendRequest({
     ...request,
     data,
-    timeout: UPLOAD_TIMEOUT_MS,
+    timeout: LONG_RUNNING_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });
 }

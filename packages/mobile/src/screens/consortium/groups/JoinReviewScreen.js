@@ -13,6 +13,7 @@ import { finishFlow } from '../../../navigation/actions';
 import { buildQuotaRequest } from '../../../services/api/consortiums';
 import { formatDate } from '../../../utils/dates';
 import { formatCents } from '../../../utils/formatNumber';
+import { ForecastWarning } from '../../forecast/ForecastWarning';
 
 export function JoinReviewScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -40,6 +41,7 @@ export function JoinReviewScreen({ navigation, route }) {
         group_full: { label: t('quotas.browseGroups'), onPress: () => finishFlow(navigation, 'GroupList') },
       }}
     >
+      <ForecastWarning groupId={group.id} />
       <ListCard>
         <DetailRow label={t('groups.group')} value={group.name} />
         <DetailRow label={t('letters.title')} value={formatCents(group.creditValueCents)} valueColor="accentText" />
