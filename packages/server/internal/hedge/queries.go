@@ -70,9 +70,9 @@ func SelectWaitingForQuote(db *gorm.DB) *gorm.DB {
 	return selectRequests(db).Where("status = ?", api.HedgeStatusRequested)
 }
 
-// ListWaitingForQuote returns the advisors' queue, longest wait first.
+// ListWaitingForQuote returns the first page of the advisors' queue, longest wait first.
 func ListWaitingForQuote(db *gorm.DB) ([]Request, error) {
-	return findRequests(SelectWaitingForQuote(db).Order("requested_at, id"))
+	return findRequests(SelectWaitingForQuote(db).Order("requested_at, id").Limit(database.PageSize))
 }
 
 // SelectWaitingForFixing returns the query of the matured contracts whose fixing is not stored.
@@ -80,7 +80,7 @@ func SelectWaitingForFixing(db *gorm.DB, today calendar.Date) *gorm.DB {
 	return selectRequests(db).Where(isMaturedSQL, today).Where("NOT " + hasFixingSQL)
 }
 
-// ListWaitingForFixing returns the contracts of SelectWaitingForFixing, by maturity.
+// ListWaitingForFixing returns the first page of SelectWaitingForFixing, by maturity.
 func ListWaitingForFixing(db *gorm.DB, today calendar.Date) ([]Request, error) {
-	return findRequests(SelectWaitingForFixing(db, today).Order("maturity, id"))
+	return findRequests(SelectWaitingForFixing(db, today).Order("maturity, id").Limit(database.PageSize))
 }

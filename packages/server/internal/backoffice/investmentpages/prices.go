@@ -26,9 +26,10 @@ const (
 
 // Refusals of a price file.
 var (
-	ErrNoHeader   = apierror.Define(http.StatusUnprocessableEntity, "price_file_no_header")
-	ErrNoRows     = apierror.Define(http.StatusUnprocessableEntity, "price_file_no_rows")
-	ErrRowInvalid = apierror.Define(http.StatusUnprocessableEntity, "price_file_row_invalid")
+	ErrNoHeader       = apierror.Define(http.StatusUnprocessableEntity, "price_file_no_header")
+	ErrNoRows         = apierror.Define(http.StatusUnprocessableEntity, "price_file_no_rows")
+	ErrAmbiguousDates = apierror.Define(http.StatusUnprocessableEntity, "price_file_ambiguous_dates")
+	ErrRowInvalid     = apierror.Define(http.StatusUnprocessableEntity, "price_file_row_invalid")
 )
 
 var dateOrders = []pricefile.DateOrder{pricefile.DayFirst, pricefile.MonthFirst}
@@ -71,7 +72,7 @@ func listPriceForms(request *backoffice.Request, productOptions []backoffice.Opt
 	return []backoffice.Block{
 		backoffice.Form{Action: uploadPricesAction, TitleID: "backoffice.investments.import_file", SubmitID: "backoffice.investments.preview_file", Fields: []backoffice.Field{
 			{Name: "file", LabelID: "backoffice.investments.file", HintID: "backoffice.investments.file_hint", Type: backoffice.FieldTypeFile},
-			{Name: "dateOrder", LabelID: "backoffice.investments.date_order", Type: backoffice.FieldTypeSelect, Options: dateOrderOptions, Value: string(pricefile.DayFirst)},
+			{Name: "dateOrder", LabelID: "backoffice.investments.date_order", Type: backoffice.FieldTypeSelect, Options: dateOrderOptions, HintID: "backoffice.investments.date_order_hint"},
 		}},
 		backoffice.Form{Action: enterPriceAction, TitleID: "backoffice.investments.enter_price", SubmitID: "backoffice.investments.preview_price", Fields: []backoffice.Field{
 			{Name: "code", LabelID: "backoffice.investments.product", Type: backoffice.FieldTypeSelect, Options: productOptions},
@@ -111,7 +112,10 @@ func enterPrice(request *backoffice.Request) (backoffice.Result, error) {
 }
 
 func uploadPrices(request *backoffice.Request) (backoffice.Result, error) {
-	content, dateOrder := request.Form.GetFile("file", maxFileMebibytes), backoffice.GetChoice(request.Form, "dateOrder", dateOrders)
+	content, dateOrder := request.Form.GetFile("file", maxFileMebibytes), pricefile.UnknownOrder
+	if request.Form.HasValue("dateOrder") {
+		dateOrder = backoffice.GetChoice(request.Form, "dateOrder", dateOrders)
+	}
 	if err := request.Form.Err(); err != nil {
 		return backoffice.Result{}, err
 	}
@@ -141,6 +145,8 @@ func explainFileError(err error) error {
 		return ErrNoHeader
 	case errors.Is(err, pricefile.ErrNoRows):
 		return ErrNoRows
+	case errors.Is(err, pricefile.ErrAmbiguousDates):
+		return ErrAmbiguousDates
 	default:
 		return err
 	}

@@ -15,10 +15,11 @@ const minYear = 2000
 // DateOrder says how to read a date such as 01/02/2027, which a file cannot show by itself.
 type DateOrder string
 
-// The date orders. Both also read dates that start with the year.
+// The date orders. All also read dates that start with the year.
 const (
-	DayFirst   DateOrder = "day_first"
-	MonthFirst DateOrder = "month_first"
+	UnknownOrder DateOrder = ""
+	DayFirst     DateOrder = "day_first"
+	MonthFirst   DateOrder = "month_first"
 )
 
 var (

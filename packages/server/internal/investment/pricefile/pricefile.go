@@ -20,8 +20,9 @@ import (
 
 // Errors of a file as a whole.
 var (
-	ErrNoHeader = errors.New("no row names the code, date and price columns")
-	ErrNoRows   = errors.New("no price row follows the header")
+	ErrNoHeader       = errors.New("no row names the code, date and price columns")
+	ErrAmbiguousDates = errors.New("the dates are valid both day first and month first")
+	ErrNoRows         = errors.New("no price row follows the header")
 )
 
 // Cause is why a row is invalid.
@@ -61,7 +62,7 @@ type Row struct {
 
 var lineEndingReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 
-// Parse returns every price in content, or ErrNoHeader, ErrNoRows or the first *RowError. It skips
+// Parse returns every price in content, or an error of the whole file, or the first *RowError. It skips
 // empty rows and anything above the header.
 func Parse(content []byte, dateOrder DateOrder) ([]Row, error) {
 	text, _, err := transform.String(unicode.BOMOverride(unicode.UTF8.NewDecoder()), string(content))
@@ -72,6 +73,11 @@ func Parse(content []byte, dateOrder DateOrder) ([]Row, error) {
 	fileHeader, err := findHeader(lines)
 	if err != nil {
 		return nil, err
+	}
+	if dateOrder == UnknownOrder {
+		if dateOrder, err = inferDateOrder(fileHeader, lines); err != nil {
+			return nil, err
+		}
 	}
 	rows, err := parseRows(fileHeader, lines, dateOrder)
 	if err == nil && len(rows) == 0 {
@@ -85,6 +91,26 @@ func newReader(text string, delimiter rune) *csv.Reader {
 	reader.Comma, reader.FieldsPerRecord = delimiter, -1
 	reader.TrimLeadingSpace = delimiter != '\t' // Trimming a tab would drop an empty cell.
 	return reader
+}
+
+// inferDateOrder reads a file with semicolons day first, as Brazilian spreadsheets write it. Any
+// other file must be valid in only one order, or mean the same in both.
+func inferDateOrder(fileHeader header, lines []string) (DateOrder, error) {
+	if fileHeader.delimiter == ';' {
+		return DayFirst, nil
+	}
+	dayFirstRows, dayFirstErr := parseRows(fileHeader, lines, DayFirst)
+	monthFirstRows, monthFirstErr := parseRows(fileHeader, lines, MonthFirst)
+	isDayFirstValid, isMonthFirstValid := dayFirstErr == nil, monthFirstErr == nil
+	hasSameTime := func(first, second Row) bool { return first.PricedAt.Equal(second.PricedAt) }
+	switch {
+	case !isMonthFirstValid || slices.EqualFunc(dayFirstRows, monthFirstRows, hasSameTime):
+		return DayFirst, nil
+	case !isDayFirstValid:
+		return MonthFirst, nil
+	default:
+		return UnknownOrder, ErrAmbiguousDates
+	}
 }
 
 func parseRows(fileHeader header, lines []string, dateOrder DateOrder) ([]Row, error) {

@@ -118,3 +118,21 @@ func TestParseRejectsAnUnusableLayout(t *testing.T) {
 		})
 	}
 }
+
+func TestParseInfersTheDateOrder(t *testing.T) {
+	expectedByContent := map[string]string{
+		"Código;Data;Preço\nGRCE3;07/01/2027;37,40": "GRCE3 2027-01-07 17:00:00 37.4",
+		"code,date,price\nGRCE3,2027-01-07,37.40":   "GRCE3 2027-01-07 17:00:00 37.4",
+		"code,date,price\nGRCE3,15/12/2026,37.40":   "GRCE3 2026-12-15 17:00:00 37.4",
+		"code,date,price\nGRCE3,12/15/2026,37.40":   "GRCE3 2026-12-15 17:00:00 37.4",
+	}
+	for content, expected := range expectedByContent {
+		assert.Equal(t, []string{expected}, parseToText(t, content, pricefile.UnknownOrder))
+	}
+}
+
+func TestParseRefusesDatesThatAreValidInBothOrders(t *testing.T) {
+	_, err := pricefile.Parse([]byte("code,date,price\nGRCE3,01/07/2027,37.40"), pricefile.UnknownOrder)
+
+	assert.ErrorIs(t, err, pricefile.ErrAmbiguousDates)
+}
