@@ -9,7 +9,7 @@ function buildScreenshotProject(theme, locale, viewport) {
   return {
     name: `screenshots-${theme}-${locale}-${viewport.width}`,
     testDir: 'screenshots',
-    timeout: 300_000,
+    timeout: 180_000,
     use: { theme, locale, viewport, deviceScaleFactor: 2 },
   };
 }

@@ -53,7 +53,7 @@ function renderSection({ title, rows = [], paragraphs = [] }) {
 }
 
 /** @param {BankDocument} document */
-export function renderDocumentHtml({ title, amountCents, subtitle, sections, reference }) {
+function renderDocumentHtml({ title, amountCents, subtitle, sections, reference }) {
   return `<!doctype html>
     <html lang="${i18next.language}">
     <head><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${STYLES}</style></head>
