@@ -14,7 +14,7 @@ export function SuggestedQuestions({ questions, onSend, isList = false }) {
     return (
       <ListCard>
         {questions.map((text) => (
-          <ListRow key={text} title={text} {...buildTouchProps(text)} />
+          <ListRow key={text} title={text} aria-label={text} {...buildTouchProps(text)} />
         ))}
       </ListCard>
     );

@@ -41,7 +41,7 @@ const (
 	phonePattern    = `(celular|telefone|aparelho|iphone|smartphone|tablet|phone|cellphone|mobile|device)`
 	ownPhonePattern = `((o|meu|my|the) )*` + phonePattern
 	theftPattern    = `roub\w+|robar\w*|furt\w+|assalt\w+|levar(am|o)|stole|stolen|theft|robbed|mugged`
-	moneyPattern    = `dinheiro|grana|conta|saldo|pix|ted|transferencias?|pagamentos?|debitos?|compras?|saques?|movimenta\w+|` +
+	moneyPattern    = `dinheiro|grana|conta|saldo|pix|ted|transferencias?|pagamentos?|debitos?|depositos?|compras?|saques?|movimenta\w+|` +
 		`money|account|balance|transfers?|payments?|transactions?|charges?`
 	paymentPattern = `paguei|mandei|transferi|depositei|fiz (o|um|a|uma) (pix|ted|pagamento)|paid|sent|transferred`
 	contactPattern = `lig(ou|aram|aro|ando|acao)|mensagem|sms|e ?mail|zap|whats ?app|link|call(ed|er)?|text(ed)?|message`
@@ -57,14 +57,15 @@ var escalations = []escalation{
 	// The customer names the fraud.
 	newEscalation(Fraud, `golp\w+|fraud\w*|clon\w+|hack\w+|estelionat\w+|cilada|vigari\w+|trambique|fals[oa]s?`),
 	newEscalation(Fraud, `scam\w*|phishing|fake|unauthori[sz]ed|(was|been|got) (robbed|tricked|conned)`),
-	newEscalation(Fraud, `(fui|me) (roub|assalt)\w+|fui enganad[oa]|me engan(ou|aram)|passa\w+ a perna`),
+	newEscalation(Fraud, `(fui|me) (roub|assalt)\w+|fui enganad[oa]|me engan(ou|aram)|passa\w+ (a perna|para tras)`),
 	// The customer disowns an operation.
 	newEscalation(Fraud, negationPattern+` (fui eu|sou eu|reconheco|autorizei)|(wasnt|was not) me|(dont|didnt|not) (recogni|authori)[sz]e`),
 	newEscalation(Fraud, moneyPattern, `que (eu )?(nunca|`+negationPattern+`) (fiz|mandei)|sem (eu|minha)`),
 	newEscalation(Fraud, moneyPattern, negationPattern+` (fiz ess[ea]|conheco|sei quem)`),
 	newEscalation(Fraud, moneyPattern, `i (didnt|did not|never) (make|made|send|sent)|without my`),
 	// Money has left, or someone else has access.
-	newEscalation(Fraud, moneyPattern, theftPattern+`|(tir|sac|limp|zer|rap|rasp)ar(am|o)|zer(ou|ad[oa])|sumiu|emptied|is gone|disappeared|missing`),
+	newEscalation(Fraud, moneyPattern, theftPattern+`|(tir|sac|limp|zer|rap|rasp)ar(am|o)|zer(ou|ad[oa])|sumiu|esta faltando`),
+	newEscalation(Fraud, moneyPattern, `emptied|is gone|disappeared|missing`),
 	newEscalation(Fraud, moneyPattern, `invad\w+|estranh\w+|suspeit\w+|esquisit\w+|strange|suspicious|(someone|somebody) (took|has taken)`),
 	newEscalation(Fraud, `(alguem|someone|somebody)`+gapPattern+`(entrou|acessou|mexeu|used|using|accessed|logged)`),
 	newEscalation(Fraud, `(entraram|mex(eu|endo|eram)|(acess|us)(ou|ando|aram)) (n?[ao] )?(minha conta|meu (dinheiro|app|aplicativo))`),
@@ -79,7 +80,7 @@ var escalations = []escalation{
 	newEscalation(Fraud, `(me|fui|sendo) (ameac|obrigar|render)\w+|sequestr\w+|(threaten\w+|forced) me|kidnap\w*`),
 	// A payment was diverted, or its seller has disappeared.
 	newEscalation(Fraud, paymentPattern, `trocaram|adulter\w+|sumi(u|ram)|desapareceu|saiu do ar|me bloqueou|`+negationPattern+` (entreg\w+|existe|atende)`),
-	newEscalation(Fraud, paymentPattern, `vanished|disappeared|blocked me|never delivered`),
+	newEscalation(Fraud, paymentPattern, `vanished|disappeared|blocked me|never delivered|stopped (answering|replying)`),
 
 	newEscalation(Agent, `atendente|humano|assessora?|ouvidoria|human|agent|advis[oe]r|representative|(gerente|manager)$`),
 	newEscalation(Agent, `(falar?|conversar?|prosear?) com`+gapPattern+`(alguem|pessoa|gente|gerente|consultora?|responsavel|funcionari[oa])`),

@@ -79,7 +79,8 @@ var topics = []topic{
 	newTopic(Receive, `receber recebo cobrar depositar deposito receive deposit`).allowWords(moneyWords, accountWords, `pix ted qr code`),
 	newTopic(Receive, `me`, `paga pagar pay`, `comprador cliente frigorifico cooperativa buyer`),
 	newTopic(Statement, `extrato comprovante statement receipt`).allowWords(accountWords, `segunda via pix ted boleto pagamento
-		mes ano semana passado passada ontem ultimo pdf baixar tirar tiro pegar pego contador
+		mes ano semana passado passada ontem ultimo pdf manda baixar tirar tiro pegar pego contador
+		janeiro fevereiro marco abril maio junho julho agosto setembro outubro novembro dezembro
 		payment last month year download accountant`),
 	newTopic(Bill, `boleto bill`, paymentWords).allowWords(`vencido codigo barras overdue barcode`),
 	newTopic(Bill, `luz agua energia electricity water`, paymentWords).allowWords(`conta bill`),
