@@ -91,7 +91,8 @@ func (c *Conversation) saveWithMessages(tx *gorm.DB, messages []Message) error {
 	if err := tx.Create(&messages).Error; err != nil {
 		return fmt.Errorf("create support messages customerID=%s: %w", c.CustomerID, err)
 	}
-	if err := tx.Save(c).Error; err != nil {
+	columns := []string{"status", "agent_id", "last_sequence_number", "unmatched_count", "handoff_reason", "waiting_since", "closed_at"}
+	if err := tx.Select(columns).Updates(c).Error; err != nil {
 		return fmt.Errorf("save conversation customerID=%s: %w", c.CustomerID, err)
 	}
 	return nil
