@@ -1,6 +1,7 @@
 package auth
 
 import (
+	"bytes"
 	"fmt"
 	"time"
 
@@ -33,29 +34,45 @@ func AddPasskey(tx *gorm.DB, customerID uuid.UUID, name string, credential Crede
 	return passkey, nil
 }
 
-// VerifyPasskey returns the unrevoked passkey that signed challenge. The caller checks its owner.
-func (s *Service) VerifyPasskey(db *gorm.DB, challenge Challenge, assertion *Assertion) (Passkey, error) {
+// VerifyOwnPasskey checks that one of the signed-in customer's passkeys signed challenge.
+func (s *Service) VerifyOwnPasskey(db *gorm.DB, principal Principal, challenge Challenge, assertion *Assertion) (err error) {
+	// Authentication has already loaded the session's passkey, which is nearly always the one used.
+	passkey := Passkey{ID: principal.PasskeyID, Credential: principal.Credential}
+	if !bytes.Equal(assertion.RawID, passkey.CredentialID) {
+		if passkey, err = findPasskey(db.Where("customer_id = ?", principal.CustomerID), assertion); err != nil {
+			return err
+		}
+	}
+	return s.verifyPasskey(db, passkey, challenge, assertion)
+}
+
+func findPasskey(query *gorm.DB, assertion *Assertion) (Passkey, error) {
 	var passkey Passkey
-	result := db.Where("credential_id = ? AND revoked_at IS NULL", assertion.RawID).Find(&passkey)
+	result := query.Where("credential_id = ? AND revoked_at IS NULL", assertion.RawID).Find(&passkey)
 	if result.Error != nil {
 		return Passkey{}, fmt.Errorf("find passkey: %w", result.Error)
 	}
 	if result.RowsAffected == 0 {
 		return Passkey{}, fmt.Errorf("%w: credential is unknown or revoked", ErrCeremonyFailed)
 	}
+	return passkey, nil
+}
+
+// verifyPasskey also stores the passkey's flags and counter when they change.
+func (s *Service) verifyPasskey(db *gorm.DB, passkey Passkey, challenge Challenge, assertion *Assertion) error {
 	verified, err := s.VerifyAssertion(challenge, assertion, passkey.Credential)
 	if err != nil {
-		return Passkey{}, err
+		return err
 	}
 	if passkey.SignCount > 0 && assertion.Response.AuthenticatorData.Counter <= passkey.SignCount {
 		s.logger.WarnContext(db.Statement.Context, "passkey counter did not increase", "passkeyId", passkey.ID)
 	}
 	if verified.Flags == passkey.Flags && verified.SignCount == passkey.SignCount {
-		return passkey, nil
+		return nil
 	}
 	err = db.Model(&passkey).Updates(map[string]any{"flags": verified.Flags, "sign_count": verified.SignCount}).Error
 	if err != nil {
-		return Passkey{}, fmt.Errorf("update passkey id=%s: %w", passkey.ID, err)
+		return fmt.Errorf("update passkey id=%s: %w", passkey.ID, err)
 	}
-	return passkey, nil
+	return nil
 }

@@ -21,8 +21,9 @@ type Principal struct {
 	Kind      api.CustomerKind
 	LegalName string
 	Status    api.CustomerStatus
-	// CredentialID identifies the passkey that signed the session in.
-	CredentialID []byte
+	// PasskeyID and Credential are the passkey that signed the session in.
+	PasskeyID uuid.UUID
+	Credential
 }
 
 // ToResponse returns the API form.
@@ -63,7 +64,8 @@ func (s *Service) loadPrincipal(db *gorm.DB, sessionID uuid.UUID) (Principal, er
 	}
 	result := db.Raw(`
 		SELECT sessions.id AS session_id, sessions.customer_id, accounts.id AS account_id,
-			customers.tax_id, customers.kind, customers.legal_name, customers.status, passkeys.credential_id,
+			customers.tax_id, customers.kind, customers.legal_name, customers.status,
+			sessions.passkey_id, passkeys.credential_id, passkeys.user_handle, passkeys.public_key, passkeys.flags, passkeys.sign_count,
 			sessions.expires_at, coalesce(sessions.revoked_at, passkeys.revoked_at) IS NOT NULL AS is_revoked
 		FROM sessions
 		JOIN passkeys ON passkeys.id = sessions.passkey_id

@@ -54,8 +54,11 @@ func (s *Service) FinishSignIn(ctx context.Context, challengeID uuid.UUID, crede
 		if err != nil {
 			return err
 		}
-		passkey, err := s.VerifyPasskey(tx, challenge, assertion)
+		passkey, err := findPasskey(tx, assertion)
 		if err != nil {
+			return err
+		}
+		if err := s.verifyPasskey(tx, passkey, challenge, assertion); err != nil {
 			return err
 		}
 		if sessionToken, err = s.CreateSession(tx, passkey, deviceName); err != nil {

@@ -32,7 +32,7 @@ type Effect[Result any] func(tx *gorm.DB) (Result, error)
 // ExecuteConfirmed runs effect once per idempotency key, after verifying the passkey confirmation.
 func ExecuteConfirmed[Result any](ctx context.Context, service *Service, effect Effect[Result]) (Result, error) {
 	return executeOnce(ctx, service.db, effect, func(tx *gorm.DB) error {
-		return service.verifyConfirmation(tx, auth.GetPrincipal(ctx).CustomerID, getRequest(ctx))
+		return service.verifyConfirmation(tx, auth.GetPrincipal(ctx), getRequest(ctx))
 	})
 }
 

@@ -9,9 +9,12 @@ import (
 	"github.com/go-webauthn/webauthn/protocol"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"porteira/server/internal/api"
 	"porteira/server/internal/apitest"
+	"porteira/server/internal/apitest/fake"
+	"porteira/server/internal/auth"
 	"porteira/server/internal/confirmation"
 )
 
@@ -127,4 +130,22 @@ func TestFailedConfirmationLeavesTheKeyUsable(t *testing.T) {
 	payer.SendRequest(changeAmount(request))
 
 	assert.Equal(t, http.StatusCreated, payer.SendRequest(payer.SignRequest(request)).Status)
+}
+
+func TestCustomersOtherPasskeyConfirms(t *testing.T) {
+	server, payer, request := prepareTransfer(t)
+	payer.Authenticator = fake.NewAuthenticator()
+	credential, err := payer.Authenticator.GetCredential()
+	require.NoError(t, err)
+	_, err = auth.AddPasskey(server.DB, payer.ID, "Tablet", credential)
+	require.NoError(t, err)
+
+	assert.Equal(t, http.StatusCreated, payer.SendRequest(payer.SignRequest(request)).Status)
+}
+
+func TestSignatureFromAnotherKeyIsRefused(t *testing.T) {
+	_, payer, request := prepareTransfer(t)
+	payer.Authenticator.PrivateKey = fake.NewAuthenticator().PrivateKey
+
+	assert.Equal(t, "confirmation_failed", payer.SendRequest(payer.SignRequest(request)).ErrorCode)
 }

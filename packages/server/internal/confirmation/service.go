@@ -50,7 +50,7 @@ func (s *Service) CreateChallenge(ctx context.Context, principal auth.Principal,
 }
 
 // verifyConfirmation consumes the request's challenge and checks the assertion and every bound field.
-func (s *Service) verifyConfirmation(tx *gorm.DB, customerID uuid.UUID, request capturedRequest) error {
+func (s *Service) verifyConfirmation(tx *gorm.DB, principal auth.Principal, request capturedRequest) error {
 	challengeID, assertion, err := parsePasskeyHeader(request.passkeyHeader)
 	if err != nil {
 		return ErrConfirmationFailed
@@ -59,20 +59,13 @@ func (s *Service) verifyConfirmation(tx *gorm.DB, customerID uuid.UUID, request 
 	if err != nil {
 		return auth.ReplaceCeremonyError(err, ErrConfirmationFailed)
 	}
-	isBoundToRequest := challenge.Subject == customerID.String() &&
+	isBoundToRequest := challenge.Subject == principal.CustomerID.String() &&
 		*challenge.IdempotencyKey == request.idempotencyKey &&
 		bytes.Equal(challenge.RequestDigest, request.digest)
 	if !isBoundToRequest {
 		return ErrConfirmationFailed
 	}
-	passkey, err := s.auth.VerifyPasskey(tx, challenge, assertion)
-	if err != nil {
-		return auth.ReplaceCeremonyError(err, ErrConfirmationFailed)
-	}
-	if passkey.CustomerID != customerID {
-		return ErrConfirmationFailed
-	}
-	return nil
+	return auth.ReplaceCeremonyError(s.auth.VerifyOwnPasskey(tx, principal, challenge, assertion), ErrConfirmationFailed)
 }
 
 func parsePasskeyHeader(header string) (uuid.UUID, *auth.Assertion, error) {

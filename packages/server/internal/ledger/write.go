@@ -5,6 +5,8 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 type postingRow struct {
@@ -14,9 +16,7 @@ type postingRow struct {
 	AmountCents     int64           `json:"amount_cents"`
 }
 
-// One statement writes the entry, its postings and the balances, since the account locks are held
-// for every round trip.
-const writeEntrySQL = `
+const writeEntryCTE = `
 	WITH entry AS (
 		INSERT INTO journal_entries (id, reversed_entry_id, created_at) VALUES (?, ?, ?) RETURNING id, created_at
 	), posting AS (
@@ -24,28 +24,37 @@ const writeEntrySQL = `
 		SELECT entry.id, line_number, account_id, internal_account, amount_cents
 		FROM entry, json_populate_recordset(NULL::postings, ?)
 		RETURNING account_id, amount_cents
-	)
-	UPDATE accounts
-	SET balance_cents = balance_cents + (SELECT sum(amount_cents) FROM posting WHERE account_id = accounts.id),
-		updated_at = (SELECT created_at FROM entry)
-	WHERE id IN ?`
+	), balance AS (
+		UPDATE accounts
+		SET balance_cents = balance_cents + (SELECT sum(amount_cents) FROM posting WHERE account_id = accounts.id),
+			updated_at = (SELECT created_at FROM entry)
+		WHERE id IN ?
+	)`
 
+// writeEntry writes the entry, its postings, the balances and the transactions in one statement,
+// since the account locks are held for every round trip.
 func (l *LockedAccounts) writeEntry(entryID uuid.UUID, entry Entry, transactions []Transaction) error {
 	postingsJSON, err := json.Marshal(listPostingRows(entry))
 	if err != nil {
 		return err
 	}
-	err = l.tx.Exec(writeEntrySQL, entryID, entry.reversedEntryID, l.LockedAt, string(postingsJSON), entry.listAccountIDs()).Error
+	cte := gorm.Expr(writeEntryCTE, entryID, entry.reversedEntryID, l.LockedAt, string(postingsJSON), entry.listAccountIDs())
+	if len(transactions) == 0 {
+		err = l.tx.Exec("? SELECT", cte).Error
+	} else {
+		err = l.tx.Clauses(insertPrefix{cte}).Create(&transactions).Error
+	}
 	if err != nil {
 		return fmt.Errorf("write entry id=%s: %w", entryID, err)
 	}
-	if len(transactions) == 0 {
-		return nil
-	}
-	if err := l.tx.Create(&transactions).Error; err != nil {
-		return fmt.Errorf("write transactions entryID=%s: %w", entryID, err)
-	}
 	return nil
+}
+
+// insertPrefix is a GORM clause that puts an expression before INSERT.
+type insertPrefix struct{ clause.Expr }
+
+func (p insertPrefix) ModifyStatement(statement *gorm.Statement) {
+	statement.Clauses["INSERT"] = clause.Clause{BeforeExpression: p.Expr}
 }
 
 func listPostingRows(entry Entry) []postingRow {
