@@ -34,6 +34,15 @@ func AddPasskey(tx *gorm.DB, customerID uuid.UUID, name string, credential Crede
 	return passkey, nil
 }
 
+// LockPasskeys must precede the account lock in code that revokes a passkey, because a confirmed
+// request updates its passkey's counter before it locks the account.
+func LockPasskeys(tx *gorm.DB, customerID uuid.UUID) error {
+	if err := tx.Exec("SELECT FROM passkeys WHERE customer_id = ? ORDER BY id FOR NO KEY UPDATE", customerID).Error; err != nil {
+		return fmt.Errorf("lock passkeys customerID=%s: %w", customerID, err)
+	}
+	return nil
+}
+
 // VerifyOwnPasskey checks that one of the signed-in customer's passkeys signed challenge.
 func (s *Service) VerifyOwnPasskey(db *gorm.DB, principal Principal, challenge Challenge, assertion *Assertion) (err error) {
 	// Authentication has already loaded the session's passkey, which is nearly always the one used.

@@ -1,11 +1,14 @@
 package consortium
 
 import (
+	"errors"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"porteira/server/internal/apierror"
 	"porteira/server/internal/calendar"
+	"porteira/server/internal/ledger"
 	"porteira/server/internal/notification"
 )
 
@@ -29,10 +32,14 @@ func runAutoDebit(tx *gorm.DB, quotaID uuid.UUID) error {
 	if err != nil || !quota.IsAutoDebitEnabled || quota.AutoDebitAttemptDate == today {
 		return err
 	}
-	if err := debitDueInstalments(tx, &quota, today); err != nil {
+	switch err := debitDueInstalments(tx, &quota, today); {
+	case errors.Is(err, ledger.ErrRecoveryLimit):
+		// The cap can end later today, so this does not count as the day's attempt.
+	case err != nil:
 		return err
+	default:
+		quota.AutoDebitAttemptDate = today
 	}
-	quota.AutoDebitAttemptDate = today
 	return updateQuota(tx, &quota)
 }
 
@@ -48,7 +55,7 @@ func debitDueInstalments(tx *gorm.DB, quota *Quota, today calendar.Date) error {
 		switch {
 		case err == nil:
 			continue
-		case apierror.FindRefusal(err) == nil:
+		case apierror.FindRefusal(err) == nil || errors.Is(err, ledger.ErrRecoveryLimit):
 			return err
 		case quota.AutoDebitAttemptDate.Before(instalment.DueDate):
 			return notification.CreateNotifications(tx,

@@ -2,6 +2,7 @@ package consortium
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -137,23 +138,20 @@ func checkDisbursementAmount(db *gorm.DB, quota Quota, invoiceCents int64) error
 	if invoiceCents > quota.LetterAvailableCents {
 		return ErrDisbursementExceedsLetter.WithParams(locale.NewAmountParam("available", quota.LetterAvailableCents)).WithField("invoiceCents")
 	}
-	return checkRecoveryLimit(db, quota, invoiceCents)
+	return checkRecoveryLimit(db, quota)
 }
 
-// checkRecoveryLimit counts the disbursements since a lost-phone recovery as outgoing money.
-func checkRecoveryLimit(db *gorm.DB, quota Quota, invoiceCents int64) error {
+// checkRecoveryLimit refuses every disbursement while the account is capped. A disbursement does
+// not pass through the account, so the ledger could not count it towards the cap.
+func checkRecoveryLimit(db *gorm.DB, quota Quota) error {
 	account, err := ledger.GetAccount(db, quota.AccountID)
-	if err != nil || account.RecoveredAt == nil {
+	if err != nil {
 		return err
 	}
-	var requestedCents int64
-	err = db.Model(&Disbursement{}).Select("coalesce(sum(invoice_cents), 0)::bigint").
-		Where("quota_id IN (?) AND created_at >= ? AND status <> 'refused'", selectQuotaIDs(db, quota.CustomerID), account.RecoveredAt).
-		Find(&requestedCents).Error
-	if err != nil {
-		return fmt.Errorf("sum disbursements since recovery customerID=%s: %w", quota.CustomerID, err)
+	if limitEnd, isLimited := account.GetRecoveryLimitEnd(db.NowFunc()); isLimited {
+		return ErrDisbursementAfterRecovery.WithParams(locale.NewTimeParam("endsAt", limitEnd))
 	}
-	return ledger.CheckRecoveryLimit(db, account, requestedCents+invoiceCents, db.NowFunc())
+	return nil
 }
 
 func parseSeller(db *gorm.DB, request api.DisbursementRequest) (clearing.Payee, error) {
@@ -184,7 +182,11 @@ func getPartnerPayee(db *gorm.DB, partnerID uuid.UUID) (clearing.Payee, error) {
 	if !seller.IsActive || seller.Kind != api.PartnerKindAuctionHouse {
 		return clearing.Payee{}, ErrPartnerNotPayable.WithField("partnerId")
 	}
-	return clearing.Payee{Name: seller.Name, TaxID: seller.TaxID, PixKey: seller.PixKey}, nil
+	payee, err := payment.ParsePayee(db, clearing.Payee{Name: seller.Name, TaxID: seller.TaxID, PixKey: seller.PixKey})
+	if errors.Is(err, payment.ErrPayeeKeyMismatch) {
+		return clearing.Payee{}, ErrPartnerNotPayable.WithField("partnerId")
+	}
+	return payee, err
 }
 
 func getDisbursement(db *gorm.DB, disbursementID uuid.UUID) (Disbursement, error) {

@@ -108,7 +108,9 @@ func validateGroupSettings(settings GroupSettings, now time.Time) error {
 			fields[name] = locale.NewMessage("field.too_large", locale.NewIntegerParam("limit", maxChargePct))
 		}
 	}
-	if !settings.BidCutoffAt.After(now) || !settings.BidCutoffAt.Before(settings.NextDrawAt) {
+	// The same lead applies every month, so a long one would leave no time to bid.
+	const maxCutoffLead = 14 * 24 * time.Hour
+	if cutoffLead := settings.NextDrawAt.Sub(settings.BidCutoffAt); !settings.BidCutoffAt.After(now) || cutoffLead <= 0 || cutoffLead > maxCutoffLead {
 		fields["bidCutoffAt"] = locale.NewMessage("field.bid_cutoff_out_of_range")
 	}
 	if len(fields) > 0 {

@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"porteira/server/internal/api"
 	"porteira/server/internal/apitest"
@@ -120,6 +121,20 @@ func TestAutoDebitIsRetriedOnTheNextDay(t *testing.T) {
 	member := failAutoDebit(group)
 	group.CreateCustomer(apitest.WithBalanceCents(2_000_00)).SendPixTransfer(member.TaxID, 2_000_00).RequireSuccess()
 	group.SetTime("2027-02-16 10:00")
+
+	group.RunJobs()
+
+	assert.EqualValues(t, -1_193_79, member.ListTransactions()[0].AmountCents)
+}
+
+func TestAutoDebitIsRetriedWhenTheRecoveryLimitEnds(t *testing.T) {
+	group := newTestGroup(t)
+	member := failAutoDebit(group)
+	group.CreateCustomer(apitest.WithBalanceCents(2_000_00)).SendPixTransfer(member.TaxID, 2_000_00).RequireSuccess()
+	require.NoError(t, group.DB.Exec("UPDATE accounts SET recovered_at = ?", apitest.ParseTime(t, "2027-02-15 15:00")).Error)
+	group.SetTime("2027-02-16 10:00")
+	group.RunJobs()
+	group.SetTime("2027-02-16 15:00")
 
 	group.RunJobs()
 

@@ -28,6 +28,7 @@ var (
 	ErrBidExceedsDebt            = apierror.Define(http.StatusUnprocessableEntity, "bid_exceeds_debt")
 	ErrDisbursementExceedsLetter = apierror.Define(http.StatusUnprocessableEntity, "disbursement_exceeds_letter")
 	ErrSellerIsMember            = apierror.Define(http.StatusUnprocessableEntity, "seller_is_member")
+	ErrDisbursementAfterRecovery = apierror.Define(http.StatusUnprocessableEntity, "disbursement_after_recovery")
 	ErrPartnerNotPayable         = apierror.Define(http.StatusUnprocessableEntity, "partner_not_payable")
 	ErrGroupFundInsufficient     = apierror.Define(http.StatusConflict, "group_fund_insufficient")
 )

@@ -95,6 +95,9 @@ func closeRecoveries(tx *gorm.DB, recoveryIDs []uuid.UUID, status RecoveryStatus
 
 func (s *Service) restoreAccess(tx *gorm.DB, recovery Recovery) error {
 	customerID := recovery.Customer.ID
+	if err := auth.LockPasskeys(tx, customerID); err != nil {
+		return err
+	}
 	locked, err := s.cancelPaymentsAndLockAccount(tx, customerID)
 	if err != nil {
 		return err

@@ -38,7 +38,10 @@ func ActivateApplicant(tx *gorm.DB, customerID uuid.UUID) (ledger.Account, error
 
 // RejectApplication rejects a pending application. The applicant reads reason.
 func RejectApplication(tx *gorm.DB, customerID uuid.UUID, reason string) error {
-	return changeStatus(tx, customerID, api.CustomerStatusPendingReview, api.CustomerStatusRejected, reason)
+	if err := changeStatus(tx, customerID, api.CustomerStatusPendingReview, api.CustomerStatusRejected, reason); err != nil {
+		return err
+	}
+	return notifyCustomer(tx, customerID, locale.NewMessage("notification.application_rejected"), "support")
 }
 
 // BlockCustomer stops a customer's outgoing money. Only staff read reason.

@@ -28,7 +28,7 @@ const (
 
 // CheckDebit returns the refusal that a debit of amountCents would get. Previews call it without a lock.
 func CheckDebit(db *gorm.DB, account Account, amountCents int64, now time.Time) error {
-	if err := CheckRecoveryLimit(db, account, amountCents, now); err != nil {
+	if err := checkRecoveryLimit(db, account, amountCents, now); err != nil {
 		return err
 	}
 	if amountCents > account.BalanceCents {
@@ -37,31 +37,38 @@ func CheckDebit(db *gorm.DB, account Account, amountCents int64, now time.Time) 
 	return nil
 }
 
-// CheckRecoveryLimit refuses outgoing money above the cap that follows a recovery.
-func CheckRecoveryLimit(db *gorm.DB, account Account, amountCents int64, now time.Time) error {
-	if account.RecoveredAt == nil || now.Sub(*account.RecoveredAt) >= RecoveryLimitDuration {
+// GetRecoveryLimitEnd returns when the cap that follows a recovery ends, if it is in force at now.
+func (a Account) GetRecoveryLimitEnd(now time.Time) (end time.Time, isLimited bool) {
+	if a.RecoveredAt == nil {
+		return time.Time{}, false
+	}
+	end = a.RecoveredAt.Add(RecoveryLimitDuration)
+	return end, now.Before(end)
+}
+
+func checkRecoveryLimit(db *gorm.DB, account Account, amountCents int64, now time.Time) error {
+	limitEnd, isLimited := account.GetRecoveryLimitEnd(now)
+	if !isLimited {
 		return nil
 	}
-	spentCents, err := SumDebitsSince(db, account.ID, *account.RecoveredAt)
+	// The bank, not the customer, debits a hedge settlement.
+	spentCents, err := SumDebitsSince(db.Where("kind <> ?", api.TransactionKindHedge), account.ID, *account.RecoveredAt)
 	if err != nil {
 		return err
 	}
 	if spentCents+amountCents > RecoveryLimitCents {
 		return ErrRecoveryLimit.WithParams(
 			locale.NewAmountParam("limit", RecoveryLimitCents),
-			locale.NewTimeParam("endsAt", account.RecoveredAt.Add(RecoveryLimitDuration)))
+			locale.NewTimeParam("endsAt", limitEnd))
 	}
 	return nil
 }
 
-// SumDebitsSince totals an account's unreversed debits, of the given kinds or of all. It has no
+// SumDebitsSince totals the account's unreversed debits that filter selects. It has no
 // upper time bound: another server, whose clock is ahead, may already have committed a later row.
-func SumDebitsSince(db *gorm.DB, accountID uuid.UUID, start time.Time, kinds ...api.TransactionKind) (int64, error) {
-	query := db.Model(&Transaction{}).Select("coalesce(-sum(amount_cents), 0)::bigint").
+func SumDebitsSince(filter *gorm.DB, accountID uuid.UUID, start time.Time) (int64, error) {
+	query := filter.Model(&Transaction{}).Select("coalesce(-sum(amount_cents), 0)::bigint").
 		Where("account_id = ? AND created_at >= ? AND amount_cents < 0 AND status <> ?", accountID, start, api.TransactionStatusReversed)
-	if len(kinds) > 0 {
-		query = query.Where("kind IN ?", kinds)
-	}
 	var totalCents int64
 	if err := query.Find(&totalCents).Error; err != nil {
 		return 0, fmt.Errorf("sum debits accountID=%s: %w", accountID, err)

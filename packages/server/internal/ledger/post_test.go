@@ -131,3 +131,13 @@ func TestVerifyLedgerReportsABalanceThatDiffersFromItsPostings(t *testing.T) {
 
 	assert.ErrorContains(t, ledger.VerifyLedger(tx), "balanceCents=50001 postingCents=50000 transactionCents=50000")
 }
+
+func TestCollectedDebtDoesNotCountTowardsTheRecoveryLimit(t *testing.T) {
+	server := apitest.NewServer(t)
+	debtor, other := server.CreateCustomer(), server.CreateCustomer(apitest.WithBalanceCents(9_000_00))
+	require.NoError(t, server.DB.Exec("UPDATE accounts SET recovered_at = ? WHERE id = ?", server.Clock.Now(), debtor.AccountID).Error)
+	chargeDebt(server, debtor, 2_000_00)
+	other.SendPixTransfer(debtor.TaxID, 5_000_00).RequireSuccess()
+
+	assert.Empty(t, debtor.SendPixTransfer(other.TaxID, 1_000_00).ErrorCode)
+}

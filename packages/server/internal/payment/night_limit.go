@@ -18,7 +18,7 @@ func checkNightLimit(db *gorm.DB, account ledger.Account, amountCents int64, now
 	if !isNight {
 		return nil
 	}
-	sentCents, err := ledger.SumDebitsSince(db, account.ID, nightStart, api.TransactionKindPixOut)
+	sentCents, err := ledger.SumDebitsSince(db.Where("kind = ?", api.TransactionKindPixOut), account.ID, nightStart)
 	if err != nil {
 		return err
 	}

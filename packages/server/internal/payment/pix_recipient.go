@@ -18,7 +18,7 @@ import (
 
 // ResolvePix reads a key or a BR Code as typed, and reveals the key holder's name and masked tax ID.
 func (s *Service) ResolvePix(ctx context.Context, payerAccountID uuid.UUID, input string) (api.PixResolution, error) {
-	code, err := parseKeyOrBRCode(input)
+	code, isBRCode, err := parseKeyOrBRCode(input)
 	if err != nil {
 		return api.PixResolution{}, explainPixError(err).WithField("pixKeyOrBrCode")
 	}
@@ -29,16 +29,19 @@ func (s *Service) ResolvePix(ctx context.Context, payerAccountID uuid.UUID, inpu
 	if err != nil {
 		return api.PixResolution{}, err
 	}
-	return buildResolution(code, holder), nil
+	resolution := buildResolution(code, holder)
+	resolution.IsFromBrCode = isBRCode
+	return resolution, nil
 }
 
 // parseKeyOrBRCode returns a bare key as a code that has only its Key set.
-func parseKeyOrBRCode(input string) (pix.BRCode, error) {
-	code, err := pix.ParseBRCode(input)
-	if errors.Is(err, pix.ErrNotBRCode) {
+func parseKeyOrBRCode(input string) (code pix.BRCode, isBRCode bool, err error) {
+	code, err = pix.ParseBRCode(input)
+	isBRCode = !errors.Is(err, pix.ErrNotBRCode)
+	if !isBRCode {
 		code.Key, err = pix.ParseKey(input)
 	}
-	return code, err
+	return code, isBRCode, err
 }
 
 // explainPixError converts a parser's error to a refusal.

@@ -11,6 +11,7 @@ import (
 	"porteira/server/internal/clearing"
 	"porteira/server/internal/ledger"
 	"porteira/server/internal/pix"
+	"porteira/server/internal/taxid"
 	"porteira/server/internal/usertext"
 )
 
@@ -98,14 +99,18 @@ func resolvePixTransfer(db *gorm.DB, payerAccountID uuid.UUID, request api.Trans
 		return pixTransfer{}, ErrRecipientNameRequired.WithField("recipientName")
 	}
 	payee := clearing.Payee{Name: recipient.Name, TaxID: recipient.TaxID, PixKey: key.Value, Txid: code.Txid}
+	details := buildDetails(payee)
+	if request.IsFromBrCode && key.Type == pix.KeyTypeTaxID && taxid.IsCPF(key.Value) {
+		details.PixKey = ""
+	}
 	return pixTransfer{payee: payee, holder: holder, charge: charge, debit: ledger.Movement{
 		AccountID:                payerAccountID,
 		Kind:                     api.TransactionKindPixOut,
 		AmountCents:              -request.AmountCents,
 		Counterparty:             recipient,
-		IsCounterpartyTaxIDTyped: key.Type == pix.KeyTypeTaxID && code.Txid == "",
+		IsCounterpartyTaxIDTyped: key.Type == pix.KeyTypeTaxID && code.Txid == "" && !request.IsFromBrCode,
 		Description:              usertext.CleanLine(request.Description),
-		Details:                  buildDetails(payee),
+		Details:                  details,
 	}}, nil
 }
 

@@ -63,6 +63,17 @@ func TestPayerSeesTheCPFThatTheyTyped(t *testing.T) {
 	assert.Equal(t, "123.456.789-09", transaction.Recipient.TaxID)
 }
 
+func TestCPFFromABRCodeStaysMasked(t *testing.T) {
+	server := apitest.NewServer(t)
+	payer := server.CreateCustomer(apitest.WithBalanceCents(500_00))
+	server.CreateCustomer(apitest.WithTaxID("12345678909"))
+
+	response := payer.PostConfirmed("/transfers", apitest.Object{"type": "pix", "pixKey": "12345678909", "amountCents": 100_00, "isFromBrCode": true})
+
+	response.RequireSuccess()
+	assert.NotRegexp(t, `123\.?456\.?789-?09`, string(response.Body))
+}
+
 func TestPixTransferReadsAStoredKeyOfElevenDigitsAsACPF(t *testing.T) {
 	server := apitest.NewServer(t)
 	payer := server.CreateCustomer(apitest.WithBalanceCents(500_00))

@@ -81,6 +81,9 @@ func StorePasskey(tx *gorm.DB, customerID uuid.UUID, name string, credential aut
 
 // RemovePasskey revokes a passkey. Its sessions end with it, since authentication checks both rows.
 func RemovePasskey(tx *gorm.DB, principal auth.Principal, passkeyID uuid.UUID) error {
+	if err := auth.LockPasskeys(tx, principal.CustomerID); err != nil {
+		return err
+	}
 	if _, err := lockAccount(tx, principal.AccountID); err != nil {
 		return err
 	}

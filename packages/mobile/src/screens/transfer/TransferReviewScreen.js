@@ -14,14 +14,18 @@ import { formatCents } from '../../utils/formatNumber';
 import { formatPixKey } from '../../utils/pixKey';
 
 /** Returns `[translation key, value]` pairs. The Pix rules hide the key of a code that has a txid. */
-function listDestinationRows({ wireAccount, txid, pixKey }) {
+function listDestinationRows({ wireAccount, txid, pixKey, isFromBrCode }) {
   if (wireAccount) {
     return [
       ['bankAccount.branch', wireAccount.branch],
       ['bankAccount.account', wireAccount.accountNumber],
     ];
   }
-  return txid ? [['transfer.txid', txid]] : [['transfer.key', formatPixKey(pixKey)]];
+  if (txid) {
+    return [['transfer.txid', txid]];
+  }
+  const isUntypedCpf = isFromBrCode && /^\d{11}$/.test(pixKey);
+  return isUntypedCpf ? [] : [['transfer.key', formatPixKey(pixKey)]];
 }
 
 export function TransferReviewScreen({ navigation, route }) {

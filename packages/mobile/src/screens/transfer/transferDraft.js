@@ -14,9 +14,17 @@ import { formatPixKey } from '../../utils/pixKey';
  * @param {import('../../services/api/schema').PixResolution} resolution
  * @returns {TransferDraft}
  */
-export function buildPixDraft({ pixKey, txid, recipient, amountCents, description = '', recipientName = '' }) {
+export function buildPixDraft({
+  pixKey,
+  txid,
+  isFromBrCode,
+  recipient,
+  amountCents,
+  description = '',
+  recipientName = '',
+}) {
   return {
-    destination: { type: 'pix', pixKey, txid, expectedRecipientId: recipient?.id ?? 'external' },
+    destination: { type: 'pix', pixKey, txid, isFromBrCode, expectedRecipientId: recipient?.id ?? 'external' },
     party: recipient ?? { name: recipientName || formatPixKey(pixKey) },
     isVerified: Boolean(recipient),
     initialValues: { amountCents: amountCents ?? 0, description, ...(!recipient && { recipientName }) },
