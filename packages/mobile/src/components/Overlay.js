@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 
+import { PrivacyCover } from './PrivacyCover';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { createThemedStyles } from '../hooks/useTheme';
 import { selectIsLocked, useSessionStore } from '../stores/sessionStore';
@@ -25,6 +26,7 @@ export function Overlay({ isVisible, label, onClose, style, children }) {
         <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
         {children}
       </KeyboardAvoidingView>
+      <PrivacyCover />
     </Modal>
   );
 }

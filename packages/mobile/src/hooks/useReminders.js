@@ -5,19 +5,16 @@ import { getDeviceAdapters } from '../services/deviceAdapters';
 import { reportUnexpectedError } from '../services/errors';
 import { clearReminders, refreshReminderPermission, syncReminders } from '../services/reminders';
 import { useConnectivityStore } from '../stores/connectivityStore';
+import { requestLink } from '../stores/linkStore';
 import { useQueryCacheStore } from '../stores/queryCacheStore';
 import { useReminderStore } from '../stores/reminderStore';
-import { selectIsSignedIn, useSessionStore } from '../stores/sessionStore';
+import { selectAudience, useSessionStore } from '../stores/sessionStore';
 
 // On a weak signal, the visible screen gets the connection first.
 const SYNC_DELAY_MS = 2_000;
 
 function selectAccountHolderId(state) {
-  return selectIsSignedIn(state) && ['active', 'blocked'].includes(state.customer.status) ? state.customer.id : null;
-}
-
-function recordTap(link) {
-  useReminderStore.setState({ lastTap: { link, tappedAt: Date.now() } });
+  return selectAudience(state) === 'accountHolder' ? state.customer.id : null;
 }
 
 // An expired session keeps its customer, and therefore its reminders.
@@ -35,7 +32,7 @@ export function useReminders() {
   const requests = useQueryCacheStore((state) => state.requests);
   const canSync = useCanFetch() && isGranted && customerId !== null;
 
-  useEffect(() => getDeviceAdapters().notifications.watchReminderTaps(recordTap), []);
+  useEffect(() => getDeviceAdapters().notifications.watchReminderTaps(requestLink), []);
   useEffect(() => useSessionStore.subscribe(clearRemindersAtSignOut), []);
 
   useEffect(() => {

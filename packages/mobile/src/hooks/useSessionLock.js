@@ -1,16 +1,22 @@
-import { useEffect, useState } from 'react';
-import { AppState, Keyboard } from 'react-native';
+import { useEffect } from 'react';
+import { AppState, Keyboard, Platform } from 'react-native';
 
 import { LOCK_AFTER_BACKGROUND_MS } from '../constants/timing';
+import { getDeviceAdapters } from '../services/deviceAdapters';
 import { useConnectivityStore } from '../stores/connectivityStore';
 import { useSessionStore } from '../stores/sessionStore';
 
-/**
- * Locks the session after 5 minutes in the background.
- * @returns {{isCovered: boolean}} True while the app switcher could show the screen.
- */
+// From Android 13, plugins/withHiddenRecentsPreview.js hides the app switcher's preview. Earlier
+// versions can hide it only by blocking every capture.
+const MIN_RECENTS_CONTROL_API_LEVEL = 33;
+
+/** Locks the session after 5 minutes in the background, and hides the app from the app switcher. */
 export function useSessionLock() {
-  const [isCovered, setIsCovered] = useState(false);
+  useEffect(() => {
+    if (Platform.OS === 'android' && Platform.Version < MIN_RECENTS_CONTROL_API_LEVEL) {
+      getDeviceAdapters().screenCapture.blockCapture('appSwitcher');
+    }
+  }, []);
 
   useEffect(() => {
     let backgroundedAt = null;
@@ -23,12 +29,10 @@ export function useSessionLock() {
         backgroundedAt = null;
       }
       useConnectivityStore.setState({ isForeground: backgroundedAt === null });
-      setIsCovered(appState !== 'active');
+      useSessionStore.setState({ isCovered: appState !== 'active' });
     });
     return () => subscription.remove();
   }, []);
-
-  return { isCovered };
 }
 
 function lockAfterAbsence(absenceMs) {

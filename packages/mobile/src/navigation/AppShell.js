@@ -1,8 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { CrashBoundary } from './CrashBoundary';
+import { watchDeepLinks } from './linking';
 import { RootNavigator } from './RootNavigator';
+import { PrivacyCover } from '../components/PrivacyCover';
 import { Toast } from '../components/Toast';
 import { useAttemptResolution } from '../hooks/useAttemptResolution';
 import { useConnectivityMonitor } from '../hooks/useConnectivityMonitor';
@@ -11,7 +14,6 @@ import { useSessionLock } from '../hooks/useSessionLock';
 import { createThemedStyles, useTheme } from '../hooks/useTheme';
 import { useTokenRenewal } from '../hooks/useTokenRenewal';
 import { LockScreen } from '../screens/lock/LockScreen';
-import { PrivacyCover } from '../screens/lock/PrivacyCover';
 import { selectIsLocked, useSessionStore } from '../stores/sessionStore';
 
 /** Runs the app-wide monitors. A locked app keeps its screens mounted, so nothing typed is lost. */
@@ -19,7 +21,8 @@ export function AppShell({ initialNavigationState }) {
   const styles = useStyles();
   const { isDark } = useTheme();
   const isLocked = useSessionStore(selectIsLocked);
-  const { isCovered } = useSessionLock();
+  useEffect(() => watchDeepLinks(), []);
+  useSessionLock();
   useConnectivityMonitor();
   useTokenRenewal();
   useAttemptResolution();
@@ -28,19 +31,22 @@ export function AppShell({ initialNavigationState }) {
   return (
     <View style={styles.shell}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <View style={isLocked ? styles.hidden : styles.shell}>
+      <View aria-hidden={isLocked} collapsable={false} style={isLocked ? styles.hidden : styles.shell}>
         <CrashBoundary>
           <RootNavigator initialState={initialNavigationState} />
         </CrashBoundary>
         <Toast />
       </View>
-      {isLocked && <LockScreen />}
-      {isCovered && !isLocked && <PrivacyCover />}
+      {isLocked ? <LockScreen /> : <PrivacyCover />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   shell: { flex: 1, backgroundColor: colors.background },
-  hidden: { display: 'none' },
+  // On iOS, `display: 'none'` destroys the native views and their scroll offsets.
+  hidden: Platform.select({
+    ios: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
 }));

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { buildLinking } from './linking';
 import { listStackRoutes } from './routes';
@@ -34,7 +35,9 @@ export function RootNavigator({ initialState }) {
       documentTitle={{ enabled: false }}
       onStateChange={recordNavigation}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation, gestureEnabled: Platform.OS === 'ios', cardStyle: { flex: 1 } }}
+      >
         {audience === 'accountHolder' && <Stack.Screen name="Tabs" component={TabNavigator} />}
         {listStackRoutes(audience).map(({ name, getComponent }) => (
           <Stack.Screen key={name} navigationKey={audience} name={name} getComponent={getComponent} />

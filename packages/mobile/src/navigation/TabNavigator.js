@@ -3,13 +3,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { tabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { usePrefetch } from './usePrefetch';
-import { useReminderLink } from './useReminderLink';
+import { useRequestedLink } from './useRequestedLink';
 
 const Tab = createBottomTabNavigator();
 
 export function TabNavigator() {
   usePrefetch();
-  useReminderLink();
+  useRequestedLink();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {tabRoutes.map(({ name, getComponent }) => (

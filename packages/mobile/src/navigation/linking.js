@@ -1,7 +1,10 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { routes, tabRoutes } from './routes';
+import { requestLink } from '../stores/linkStore';
+import { selectAudience, useSessionStore } from '../stores/sessionStore';
 
 // A path parameter becomes part of an API address, so it may hold only an ID or a word.
 const SAFE_PATH_PATTERN = /^[\w/-]*$/;
@@ -22,7 +25,24 @@ export function buildLinking() {
     },
     getStateFromPath(link, config) {
       const [path] = link.split(/[?#]/);
-      return SAFE_PATH_PATTERN.test(path) ? getStateFromPath(path, config) : undefined;
+      // Back from a linked screen leads to this one.
+      const initialRouteName = selectAudience(useSessionStore.getState()) === 'applicant' ? 'Application' : 'Tabs';
+      return SAFE_PATH_PATTERN.test(path) ? getStateFromPath(path, { ...config, initialRouteName }) : undefined;
     },
   };
+}
+
+function recordDeepLink(url) {
+  const link = url?.match(/^porteira:\/+(.+)/)?.[1];
+  const linking = buildLinking();
+  if (link && linking.getStateFromPath(link, linking.config)) {
+    requestLink(link);
+  }
+}
+
+/** Remembers each valid deep link, so that it survives a sign-in. Returns a function that stops watching. */
+export function watchDeepLinks() {
+  Linking.getInitialURL().then(recordDeepLink);
+  const subscription = Linking.addEventListener('url', ({ url }) => recordDeepLink(url));
+  return () => subscription.remove();
 }

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { buildLinking } from './linking';
 import { signOut } from '../services/session';
-import { buildSessionToken } from '../testing/builders/account';
+import { buildSessionToken, buildTransaction } from '../testing/builders/account';
 import { createFakeAdapters } from '../testing/fakeAdapters';
 import { buildRefusal, NO_RESPONSE } from '../testing/fakeApi';
 import { advanceTime, fillField, pressButton, renderApp, renderScreen, restartApp } from '../testing/renderApp';
@@ -185,6 +185,16 @@ describe('deep links', () => {
 
   test('a link passes its path parameter', () => {
     expect(resolveLink('/transactions/abc-1')).toMatchObject({ name: 'Receipt', params: { transactionId: 'abc-1' } });
+  });
+
+  test('a link opened while signed out is shown after sign-in', async () => {
+    Linking.getInitialURL.mockResolvedValue('porteira://transactions/abc-1');
+    await renderApp({ responses: { ...SIGN_IN_RESPONSES, 'GET /transactions/abc-1': buildTransaction() } });
+
+    await fillField('CPF or CNPJ', '123.456.789-09');
+    await pressButton('Sign in with passkey');
+
+    expect(await screen.findByText('Pix sent')).toBeVisible();
   });
 
   test('a link cannot fill in a form', () => {

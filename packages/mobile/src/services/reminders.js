@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 
+import { useLinkStore } from '../stores/linkStore';
 import { useReminderStore } from '../stores/reminderStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { listReminders } from './api/notifications';
@@ -36,6 +37,6 @@ export async function syncReminders(customerId) {
 }
 
 export function clearReminders() {
-  useReminderStore.setState({ lastTap: null });
+  useLinkStore.setState({ lastRequest: null });
   enqueueScheduleChange(() => getDeviceAdapters().notifications.clearReminders());
 }

@@ -5,6 +5,4 @@ import { create } from 'zustand';
 export const useReminderStore = create(() => ({
   /** @type {ReminderPermission | null} Null until the phone has reported it. */
   permission: null,
-  /** @type {{link: string, tappedAt: number} | null} */
-  lastTap: null,
 }));

@@ -11,6 +11,8 @@ export const useSessionStore = create(() => ({
   /** @type {import('../services/api/schema').SessionCustomer | null} */
   customer: null,
   isLocked: false,
+  /** True while the app switcher could show the screen. */
+  isCovered: false,
   /** @type {'expired' | 'revoked' | 'requested' | null} Why Welcome is shown to a returning customer. */
   signInReason: null,
   lastTaxId: '',

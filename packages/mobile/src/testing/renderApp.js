@@ -8,6 +8,7 @@ import { startSession } from '../services/session';
 import { startApp } from '../services/startApp';
 import { useAttemptStore } from '../stores/attemptStore';
 import { useConnectivityStore } from '../stores/connectivityStore';
+import { useLinkStore } from '../stores/linkStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { setQueryData, useQueryCacheStore } from '../stores/queryCacheStore';
 import { useReminderStore } from '../stores/reminderStore';
@@ -20,6 +21,7 @@ import { createFakeApi } from './fakeApi';
 const STORES = [
   useAttemptStore,
   useConnectivityStore,
+  useLinkStore,
   usePreferencesStore,
   useQueryCacheStore,
   useReminderStore,

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { applyLanguage } from '../services/i18n';
 
@@ -18,6 +19,7 @@ configure({ asyncUtilTimeout: 2_000 });
 beforeEach(async () => {
   // Friday 2027-01-08 at 10:00, Brasília time.
   jest.setSystemTime(Date.parse('2027-01-08T13:00:00Z'));
+  Linking.getInitialURL.mockResolvedValue(null);
   await applyLanguage('en');
 });
 

@@ -102,6 +102,15 @@ describe('loading and failure', () => {
     expect(screen.getByText('R$184,320.55')).toBeVisible();
   });
 
+  test('offers a retry when Android reports the timeout as a network error', async () => {
+    const failLate = () => new Promise((resolve) => setTimeout(resolve, 15_000)).then(NETWORK_ERROR);
+    await renderScreen('Home', { responses: { 'GET /home': failLate } });
+
+    await advanceTime(15_000);
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();
+  });
+
   test('dates the cache when a refresh fails', async () => {
     await renderScreen('Home', { cache: { home: buildHome() }, responses: { 'GET /home': TIMEOUT } });
 

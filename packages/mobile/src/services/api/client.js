@@ -47,6 +47,7 @@ export async function sendRequest({ isPublic = false, idempotencyKey, headers, .
 }
 
 async function fetchResponse(config) {
+  const deadline = Date.now() + (config.timeout ?? REQUEST_TIMEOUT_MS);
   try {
     const response = await httpClient.request(config);
     useConnectivityStore.setState({ isApiReachable: true });
@@ -56,7 +57,8 @@ async function fetchResponse(config) {
     }
     return response;
   } catch (error) {
-    if (error.code === 'ETIMEDOUT') {
+    // Android reports an expired timeout as a network error.
+    if (error.code === 'ETIMEDOUT' || Date.now() >= deadline) {
       throw new ExpectedError('timeout');
     }
     useConnectivityStore.setState({ isApiReachable: false });
