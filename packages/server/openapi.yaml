@@ -4243,6 +4243,7 @@ components:
         recipient: {$ref: '#/components/schemas/PixRecipient'}
         recipientName: {type: string, description: 'The unverified name in a BR Code, when `recipient` is null.'}
         txid: {type: string, description: The charge identifier in a BR Code.}
+        isFromBrCode: {type: boolean}
         description: {type: string, description: The message in a BR Code.}
       example:
         keyType: phone
@@ -4272,6 +4273,7 @@ components:
           maxLength: 200
           description: Required for `pix`. Eleven bare digits that form a valid CPF are that CPF, as in the stored form.
         txid: {type: string, maxLength: 99}
+        isFromBrCode: {type: boolean, description: 'The payer did not type the key, so a CPF stays masked.'}
         recipientName: {type: string, maxLength: 140, description: Required for a key held elsewhere.}
         expectedRecipientId:
           type: string

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { Platform } from 'react-native';
 
 import { buildLinking } from './linking';
@@ -18,7 +18,7 @@ export function RootNavigator({ initialState }) {
   const { colors, isDark } = useTheme();
   const audience = useSessionStore(selectAudience);
   const navigationRef = useNavigationContainerRef();
-  const [linking] = useState(buildLinking);
+  const linking = useMemo(() => buildLinking(audience), [audience]);
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
   const theme = { ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.background } };
 

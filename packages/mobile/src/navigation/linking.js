@@ -4,7 +4,6 @@ import { Linking } from 'react-native';
 
 import { routes, tabRoutes } from './routes';
 import { requestLink } from '../stores/linkStore';
-import { selectAudience, useSessionStore } from '../stores/sessionStore';
 
 // A path parameter becomes part of an API address, so it may hold only an ID or a word.
 const SAFE_PATH_PATTERN = /^[\w/-]*$/;
@@ -16,18 +15,17 @@ function listPaths(routeDefinitions) {
 }
 
 /** Builds the deep link configuration. A link names a screen; its query is ignored, so it fills in no form. */
-export function buildLinking() {
+export function buildLinking(audience = 'accountHolder') {
   return {
     prefixes: [createURL('/'), createURL('')],
     config: {
-      initialRouteName: 'Tabs',
+      // Back from a linked screen leads to this one.
+      initialRouteName: audience === 'applicant' ? 'Application' : 'Tabs',
       screens: { Tabs: { screens: listPaths(tabRoutes) }, ...listPaths(routes.filter((route) => !route.tab)) },
     },
     getStateFromPath(link, config) {
       const [path] = link.split(/[?#]/);
-      // Back from a linked screen leads to this one.
-      const initialRouteName = selectAudience(useSessionStore.getState()) === 'applicant' ? 'Application' : 'Tabs';
-      return SAFE_PATH_PATTERN.test(path) ? getStateFromPath(path, { ...config, initialRouteName }) : undefined;
+      return SAFE_PATH_PATTERN.test(path) ? getStateFromPath(path, config) : undefined;
     },
   };
 }

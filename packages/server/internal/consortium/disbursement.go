@@ -2,7 +2,6 @@ package consortium
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -10,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"porteira/server/internal/api"
+	"porteira/server/internal/apierror"
 	"porteira/server/internal/clearing"
 	"porteira/server/internal/database"
 	"porteira/server/internal/ledger"
@@ -183,7 +183,7 @@ func getPartnerPayee(db *gorm.DB, partnerID uuid.UUID) (clearing.Payee, error) {
 		return clearing.Payee{}, ErrPartnerNotPayable.WithField("partnerId")
 	}
 	payee, err := payment.ParsePayee(db, clearing.Payee{Name: seller.Name, TaxID: seller.TaxID, PixKey: seller.PixKey})
-	if errors.Is(err, payment.ErrPayeeKeyMismatch) {
+	if apierror.FindRefusal(err) != nil {
 		return clearing.Payee{}, ErrPartnerNotPayable.WithField("partnerId")
 	}
 	return payee, err

@@ -22,7 +22,8 @@ func TestResolvePixReadsABRCodeOfAnotherInstitution(t *testing.T) {
 	actual := apitest.DecodeBody[api.PixResolution](resolvePix(apitest.NewServer(t).CreateCustomer(), supplierBRCode))
 
 	assert.Equal(t, api.PixResolution{
-		KeyType: "taxId", PixKey: "12345678909", AmountCents: new(int64(170_00)), Txid: "NF2041", RecipientName: "Casa do Criador", Description: "Sal mineral",
+		KeyType: "taxId", PixKey: "12345678909", AmountCents: new(int64(170_00)), Txid: "NF2041", IsFromBrCode: true,
+		RecipientName: "Casa do Criador", Description: "Sal mineral",
 	}, actual)
 }
 
