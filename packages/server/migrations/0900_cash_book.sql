@@ -14,9 +14,9 @@ CREATE TABLE annotations (
     counterparty_key text NOT NULL, -- Copied from cash_book_entries, so that a suggestion is one index lookup.
     category         text NOT NULL,
     property_id      uuid REFERENCES properties ON DELETE SET NULL,
-    document_type    text NOT NULL DEFAULT '',
-    document_number  text NOT NULL DEFAULT '',
-    added_tax_id     text NOT NULL DEFAULT '',
+    document_type    text NOT NULL,
+    document_number  text NOT NULL,
+    added_tax_id     text NOT NULL,
     updated_at       timestamptz NOT NULL
 );
 CREATE INDEX annotations_counterparty ON annotations (account_id, counterparty_key, updated_at, transaction_id);
@@ -35,4 +35,4 @@ SELECT transactions.*, property_id, document_type, document_number, added_tax_id
         ELSE 'unclassified'
     END AS category
 FROM transactions
-LEFT JOIN annotations ON annotations.transaction_id = transactions.id AND annotations.account_id = transactions.account_id;
+LEFT JOIN annotations ON annotations.transaction_id = transactions.id;

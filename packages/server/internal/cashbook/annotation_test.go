@@ -127,3 +127,13 @@ func TestClassificationChangesOnlyTheCounterpartysUnclassifiedEntriesInThePeriod
 	}
 	assert.Equal(t, []api.AnnotationCategory{"feed", "feed", "veterinary", "", "", ""}, categories)
 }
+
+func TestRepeatedClassificationAnnotatesNothing(t *testing.T) {
+	book := newTestBook(t)
+	sale := book.postCredit(buyer, 100_00)
+	book.classifyCounterparty(sale, "cattle_sale").RequireSuccess()
+
+	response := book.classifyCounterparty(sale, "other")
+
+	assert.JSONEq(t, `{"entryCount": 0}`, string(response.Body))
+}

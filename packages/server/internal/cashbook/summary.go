@@ -19,6 +19,7 @@ type subtotal struct {
 	Category   api.CashBookCategory
 	PropertyID uuid.UUID
 	EntryCount int
+	InCount    int
 	InCents    int64
 	OutCents   int64
 }
@@ -31,7 +32,8 @@ func (s *Service) getCashBook(ctx context.Context, accountID uuid.UUID, from, to
 	}
 	var subtotals []subtotal
 	err = selectEntries(db, accountID, period).
-		Select(`date_trunc('month', created_at AT TIME ZONE ?)::date AS month_start, category, property_id, count(*) AS entry_count,
+		Select(`date_trunc('month', created_at AT TIME ZONE ?)::date AS month_start, category, property_id,
+			count(*) AS entry_count, count(*) FILTER (WHERE amount_cents > 0) AS in_count,
 			sum(greatest(amount_cents, 0))::bigint AS in_cents, sum(greatest(-amount_cents, 0))::bigint AS out_cents`, calendar.Location.String()).
 		Group("month_start, category, property_id").Find(&subtotals).Error
 	if err != nil {
@@ -91,6 +93,7 @@ func sumByCategory(subtotals []subtotal) (categories []api.CashBookCategoryTotal
 	for _, row := range subtotals {
 		totals := totalsByCategory[row.Category]
 		totals.EntryCount += row.EntryCount
+		totals.InCount += row.InCount
 		totals.InCents += row.InCents
 		totals.OutCents += row.OutCents
 		totalsByCategory[row.Category] = totals
@@ -117,7 +120,11 @@ func (s *Service) listEntries(ctx context.Context, accountID uuid.UUID, params a
 	if err != nil {
 		return api.TransactionPage{}, err
 	}
-	page, err := database.FindPage[entry](selectEntries(db, accountID, period).Where("category = ?", params.Category), params.Cursor)
+	query := selectEntries(db, accountID, period).Where("category = ?", params.Category)
+	if params.Direction != "" {
+		query = query.Where("(amount_cents > 0) = ?", params.Direction == api.TransactionDirectionIn)
+	}
+	page, err := database.FindPage[entry](query, params.Cursor)
 	items := make([]api.Transaction, len(page.Rows))
 	for index, row := range page.Rows {
 		items[index] = row.ToResponse(ctx)

@@ -33,7 +33,7 @@ func TestDerivedCategoriesStayOutOfTheResult(t *testing.T) {
 	}
 
 	assert.Equal(t, []api.CashBookCategoryTotals{
-		{Category: "own_transfer", EntryCount: 1, InCents: 1_000_000_00},
+		{Category: "own_transfer", EntryCount: 1, InCount: 1, InCents: 1_000_000_00},
 		{Category: "consortium", EntryCount: 1, OutCents: 100_00},
 		{Category: "hedge", EntryCount: 1, OutCents: 100_00},
 		{Category: "investment", EntryCount: 1, OutCents: 100_00},
@@ -87,13 +87,14 @@ func TestResultIsSplitByProperty(t *testing.T) {
 	}, book.getCashBook(year2027).Properties)
 }
 
-func TestEntryListHoldsOnlyItsCategory(t *testing.T) {
+func TestEntryListHoldsOnlyTheRequestedEntries(t *testing.T) {
 	book := newTestBook(t)
 	sale := book.postCredit(buyer, 900_00)
 	book.setCategory(sale, "cattle_sale")
-	book.setCategory(book.postDebit(supplier, 100_00), "feed")
+	book.setCategory(book.postCredit(buyer, 100_00), "grain_sale")
+	book.setCategory(book.postDebit(buyer, 100_00), "cattle_sale")
 
-	page := apitest.DecodeBody[api.TransactionPage](book.holder.Get("/cash-book/entries" + year2027 + "&category=cattle_sale"))
+	page := apitest.DecodeBody[api.TransactionPage](book.holder.Get("/cash-book/entries" + year2027 + "&category=cattle_sale&direction=in"))
 
 	require.Len(t, page.Items, 1)
 	assert.Equal(t, sale.ID, page.Items[0].ID)

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"porteira/server/internal/api"
 	"porteira/server/internal/calendar"
@@ -13,7 +14,10 @@ import (
 	"porteira/server/internal/statement"
 )
 
-const maxGroupCount = 50
+const (
+	maxGroupCount   = 50
+	insertBatchSize = 1000
+)
 
 // counterpartyGroup is the unclassified transactions of one counterparty and direction.
 type counterpartyGroup struct {
@@ -90,11 +94,17 @@ func classifyCounterparty(tx *gorm.DB, accountID uuid.UUID, request api.Counterp
 	if err != nil {
 		return 0, err
 	}
-	newRows := selectUnclassified(tx, accountID, period).Where("counterparty_key = ?", subject.CounterpartyKey).
-		Select("id, account_id, counterparty_key, ?::text, ?::uuid, ?::timestamptz", request.Category, propertyID, tx.NowFunc())
-	result := tx.Exec(`
-		INSERT INTO annotations (transaction_id, account_id, counterparty_key, category, property_id, updated_at) ?
-		ON CONFLICT DO NOTHING`, newRows)
+	// INSERT ... SELECT would join the table that it fills, which PostgreSQL can plan in quadratic time.
+	var annotations []annotation
+	err = selectUnclassified(tx, accountID, period).Where("counterparty_key = ?", subject.CounterpartyKey).
+		Select("id AS transaction_id, account_id, counterparty_key").Order("id").Find(&annotations).Error
+	if err != nil {
+		return 0, fmt.Errorf("list unclassified entries transactionID=%s: %w", subject.ID, err)
+	}
+	for index := range annotations {
+		annotations[index].Category, annotations[index].PropertyID = request.Category, propertyID
+	}
+	result := tx.Clauses(clause.OnConflict{DoNothing: true}).CreateInBatches(annotations, insertBatchSize)
 	if result.Error != nil {
 		return 0, fmt.Errorf("classify counterparty transactionID=%s: %w", subject.ID, result.Error)
 	}

@@ -12,7 +12,6 @@ import (
 	"porteira/server/internal/consortium"
 	"porteira/server/internal/core"
 	"porteira/server/internal/hedge"
-	"porteira/server/internal/investment"
 	"porteira/server/internal/ledger"
 )
 
@@ -21,9 +20,7 @@ const previewMonthCount = 12
 // Service builds forecasts.
 type Service struct {
 	core.Services
-	Consortiums *consortium.Service
-	Investments *investment.Service
-	Hedges      *hedge.Service
+	Hedges *hedge.Service
 }
 
 func (s *Service) getForecast(ctx context.Context, accountID uuid.UUID, monthCount int) (api.Forecast, error) {
