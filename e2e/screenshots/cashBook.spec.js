@@ -1,4 +1,10 @@
-const { addProperty, FUNDING_ROW, openCashBook, openUnclassified } = require('../support/cashBookFlow');
+const {
+  addProperty,
+  FUNDING_ROW,
+  openCashBook,
+  openRancherCashBook,
+  openUnclassified,
+} = require('../support/cashBookFlow');
 const { expect, seededLogins, test } = require('../support/fixtures');
 const { captureScreen } = require('../support/screenshots');
 
@@ -10,11 +16,7 @@ function scrollToTop(locator) {
 
 test('cash book of the rancher', async ({ app, page }) => {
   const { t } = app;
-  await openCashBook(app, seededLogins.rancher);
-  // From July, the calendar year has more history than the crop year.
-  if (new Date().getMonth() >= 6) {
-    await app.chooseOption(t('cashBook.periodKinds.calendar'));
-  }
+  await openRancherCashBook(app);
   await captureScreen(page, 'cash-book-01-result');
   await scrollToTop(app.getControl('radio', t('cashBook.dimensions.category')));
   await captureScreen(page, 'cash-book-02-categories');

@@ -1,7 +1,13 @@
 const { readFile } = require('node:fs/promises');
 
-const { addProperty, FUNDING_ROW, openCashBook, openUnclassified } = require('../support/cashBookFlow');
-const { expect, seededLogins, test } = require('../support/fixtures');
+const {
+  addProperty,
+  FUNDING_ROW,
+  openCashBook,
+  openRancherCashBook,
+  openUnclassified,
+} = require('../support/cashBookFlow');
+const { expect, test } = require('../support/fixtures');
 
 async function classifyFundingAsGrainSale(app, dev) {
   await openCashBook(app, await dev.createCustomer({ balanceCents: 625_000_00 }));
@@ -55,10 +61,8 @@ test('the export holds the document entered on a receipt', async ({ app, dev, pa
   );
 });
 
-test("the seeded rancher's previous year has feed costs", async ({ app }) => {
-  await openCashBook(app, seededLogins.rancher);
-
-  await app.pressButton('Previous year');
+test("the seeded rancher's year has classified feed costs", async ({ app }) => {
+  await openRancherCashBook(app);
 
   await expect(app.getButton(/^Feed/)).toBeVisible();
 });

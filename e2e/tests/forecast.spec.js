@@ -56,6 +56,7 @@ test('the review of a locked investment warns of a negative balance', async ({ a
   await startWithPlannedCost(app, dev, '4,500.00');
   await app.restartApp('investments');
   await openProduct(app, 'LCA Plantio');
+  await app.pressButton(app.t('order.action.buy'));
 
   await reviewAmount(app, '2,000.00');
 

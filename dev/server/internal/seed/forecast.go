@@ -7,7 +7,8 @@ import (
 	"porteira/server/internal/forecast"
 )
 
-// rancherPlan repeats the seasons of the rancher's history a year later. dayCount is from today.
+// rancherPlan repeats the seasons of the history a year later, and adds a calf purchase that leaves
+// the balance negative until the cattle sale. dayCount is from today.
 var rancherPlan = []struct {
 	description string
 	direction   api.TransactionDirection
@@ -22,8 +23,8 @@ var rancherPlan = []struct {
 	{"Adubo da safrinha", api.TransactionDirectionOut, 94_500_00, 25, false},
 	{"Venda da soja", api.TransactionDirectionIn, 295_000_00, 55, false},
 	{"Parcela do custeio", api.TransactionDirectionOut, 180_000_00, 70, false},
-	{"Compra de bezerros", api.TransactionDirectionOut, 224_000_00, 92, false},
-	{"Venda do gado", api.TransactionDirectionIn, 368_000_00, 143, false},
+	{"Compra de bezerros", api.TransactionDirectionOut, 378_000_00, 92, false},
+	{"Venda do gado", api.TransactionDirectionIn, 486_000_00, 143, false},
 	{"Venda do milho", api.TransactionDirectionIn, 132_000_00, 200, false},
 	{"Semente e adubo", api.TransactionDirectionOut, 102_000_00, 245, false},
 	{"Venda de 15 bois", api.TransactionDirectionIn, 90_000_00, 330, false},

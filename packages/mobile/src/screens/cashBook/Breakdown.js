@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { CategoryBreakdown } from './CategoryBreakdown';
 import { Amount } from '../../components/Amount';
 import { ListCard } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { spacing } from '../../constants/theme';
 import { formatDate } from '../../utils/dates';
 import { formatCents } from '../../utils/formatNumber';
 
@@ -19,6 +22,25 @@ function listMonthResults(months) {
       name: formatDate(startDate, 'monthYear').replace(/^./, (initial) => initial.toUpperCase()),
       totals,
     }));
+}
+
+function ResultRow({ name, totals }) {
+  const { t } = useTranslation();
+  return (
+    <Column accessible gap="xs" style={styles.resultRow}>
+      <Row isWrapping gap="xs" justify="space-between">
+        <Text weight="medium">{name}</Text>
+        <Amount cents={totals.resultCents} isSigned />
+      </Row>
+      <Row isWrapping gap="xs" justify="space-between">
+        <Text
+          variant="caption"
+          color="textSecondary"
+        >{`${t('cashBook.revenue')} ${formatCents(totals.revenueCents)}`}</Text>
+        <Text variant="caption" color="textSecondary">{`${t('cashBook.costs')} ${formatCents(totals.costCents)}`}</Text>
+      </Row>
+    </Column>
+  );
 }
 
 /** A result with no `name` is that of the entries with no property. */
@@ -37,16 +59,7 @@ function ResultList({ results }) {
   return (
     <ListCard>
       {results.map(({ name = t('cashBook.noProperty'), totals }, index) => (
-        <ListRow
-          key={index}
-          accessible
-          title={name}
-          subtitle={[
-            `${t('cashBook.revenue')} ${formatCents(totals.revenueCents)}`,
-            `${t('cashBook.costs')} ${formatCents(totals.costCents)}`,
-          ].join('\n')}
-          trailing={<Amount cents={totals.resultCents} isSigned />}
-        />
+        <ResultRow key={index} name={name} totals={totals} />
       ))}
     </ListCard>
   );
@@ -69,3 +82,7 @@ export function Breakdown({ book, period }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  resultRow: { paddingVertical: spacing.md },
+});

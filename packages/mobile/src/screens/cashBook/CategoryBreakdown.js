@@ -16,11 +16,20 @@ function sumAmounts(rows) {
   return rows.reduce((totalCents, row) => totalCents + row.amountCents, 0);
 }
 
-/** Returns the categories of the result for which `getAmountCents` is not zero, largest first. */
-function listResultRows(categories, getAmountCents) {
+function toRevenueRow({ category, inCount, inCents }) {
+  return { category, direction: 'in', entryCount: inCount, amountCents: inCents, color: 'positive' };
+}
+
+function toCostRow({ category, entryCount, inCount, outCents }) {
+  return { category, direction: 'out', entryCount: entryCount - inCount, amountCents: -outCents };
+}
+
+/** Returns one side of the result, largest amount first. */
+function listResultRows(categories, toRow) {
   return categories
-    .map((totals) => ({ ...totals, amountCents: getAmountCents(totals) }))
-    .filter((row) => row.isInResult && row.amountCents !== 0)
+    .filter((totals) => totals.isInResult)
+    .map(toRow)
+    .filter((row) => row.entryCount > 0)
     .sort((first, second) => Math.abs(second.amountCents) - Math.abs(first.amountCents));
 }
 
@@ -47,7 +56,7 @@ function CategorySection({ title, rows, period, children }) {
     <Section title={title}>
       {children}
       <ListCard>
-        {rows.map(({ category, color, entryCount, amountCents }) => (
+        {rows.map(({ category, direction, color, entryCount, amountCents }) => (
           <ListRow
             key={category}
             icon={CASH_BOOK_ICONS[category]}
@@ -55,7 +64,7 @@ function CategorySection({ title, rows, period, children }) {
             title={t(`cashBook.categories.${category}`)}
             subtitle={t('cashBook.entryCount', { count: entryCount })}
             trailing={<Amount cents={amountCents} isSigned />}
-            onPress={() => navigation.navigate('CategoryEntries', { category, period })}
+            onPress={() => navigation.navigate('CategoryEntries', { category, direction, period })}
           />
         ))}
       </ListCard>
@@ -66,11 +75,8 @@ function CategorySection({ title, rows, period, children }) {
 /** @param {{categories: import('../../services/api/schema').CashBookCategoryTotals[], period: import('./period').Period}} props */
 export function CategoryBreakdown({ categories, period }) {
   const { t } = useTranslation();
-  const revenueRows = listResultRows(categories, (totals) => totals.inCents).map((row) => ({
-    ...row,
-    color: 'positive',
-  }));
-  const costRows = listResultRows(categories, (totals) => -totals.outCents).map((row, index) => ({
+  const revenueRows = listResultRows(categories, toRevenueRow);
+  const costRows = listResultRows(categories, toCostRow).map((row, index) => ({
     ...row,
     color: LARGEST_COST_COLORS[index] ?? REMAINDER_COLOR,
   }));

@@ -15,10 +15,10 @@ import { formatRelativeDay } from '../../utils/dates';
 
 export function CategoryEntriesScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { category, period } = route.params;
+  const { category, direction, period } = route.params;
   const dates = getPeriodDates(period);
-  const entriesQuery = usePagedQuery(`${getCashBookKey(dates)}/entries/${category}`, (cursor) =>
-    listCashBookEntries({ ...dates, category, cursor }),
+  const entriesQuery = usePagedQuery(`${getCashBookKey(dates)}/entries/${category}/${direction ?? 'all'}`, (cursor) =>
+    listCashBookEntries({ ...dates, category, direction, cursor }),
   );
 
   const emptyState = (

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CASH_BOOK_ICONS, listCategories } from './categories';
 import { Chip } from '../../components/Chips';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { Column, Row } from '../../components/Stack';
+import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { getDeviceAdapters } from '../../services/deviceAdapters';
 import { useIsOffline } from '../../stores/connectivityStore';
@@ -21,9 +22,9 @@ function ChipGroup({ label, children }) {
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Row role="radiogroup" aria-label={label} isWrapping gap="sm" style={styles.chips}>
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
         {children}
-      </Row>
+      </View>
     </Column>
   );
 }
@@ -97,5 +98,5 @@ export function ClassificationPicker({ amountCents, annotation, suggestion, prop
 
 const styles = StyleSheet.create({
   // A chip's touch target already spaces the lines.
-  chips: { rowGap: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

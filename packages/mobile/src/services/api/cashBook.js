@@ -1,8 +1,7 @@
 import { sendRequest } from './client';
+import { LONG_RUNNING_TIMEOUT_MS } from '../../constants/timing';
 
 /** @typedef {{from: string, to: string}} DateRange */
-
-const LONG_RUNNING_TIMEOUT_MS = 120_000;
 
 /** @returns {Promise<import('./schema').FarmProperty[]>} */
 export function listProperties() {

@@ -7,7 +7,15 @@ export function buildAnnotationDetail(overrides) {
 }
 
 export function buildCategoryTotals(overrides) {
-  return { category: 'unclassified', isInResult: false, entryCount: 0, inCents: 0, outCents: 0, ...overrides };
+  return {
+    category: 'unclassified',
+    isInResult: false,
+    entryCount: 0,
+    inCount: 0,
+    inCents: 0,
+    outCents: 0,
+    ...overrides,
+  };
 }
 
 export function buildCashBook(overrides) {
@@ -16,7 +24,7 @@ export function buildCashBook(overrides) {
     totals,
     months: [{ startDate: '2027-01-01', totals }],
     categories: [
-      buildCategoryTotals({ category: 'cattle_sale', isInResult: true, entryCount: 1, inCents: 86_400_00 }),
+      buildCategoryTotals({ category: 'cattle_sale', isInResult: true, entryCount: 1, inCount: 1, inCents: 86_400_00 }),
       buildCategoryTotals({ category: 'feed', isInResult: true, entryCount: 2, outCents: 12_750_00 }),
       buildCategoryTotals({ category: 'consortium', entryCount: 1, outCents: 1_170_00 }),
     ],
