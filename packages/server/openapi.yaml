@@ -294,6 +294,7 @@ paths:
           required: true
           schema: {$ref: '#/components/schemas/CashBookCategory'}
           example: labour
+        - {name: direction, in: query, schema: {$ref: '#/components/schemas/TransactionDirection'}}
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
@@ -2419,11 +2420,12 @@ components:
         totals: {$ref: '#/components/schemas/FarmResult'}
     CashBookCategoryTotals:
       type: object
-      required: [category, isInResult, entryCount, inCents, outCents]
+      required: [category, isInResult, entryCount, inCount, inCents, outCents]
       properties:
         category: {$ref: '#/components/schemas/CashBookCategory'}
         isInResult: {type: boolean}
         entryCount: {type: integer}
+        inCount: {type: integer, description: How many of the entries are credits.}
         inCents: {$ref: '#/components/schemas/Cents'}
         outCents: {$ref: '#/components/schemas/Cents'}
     CashBook:
@@ -2442,10 +2444,10 @@ components:
           - {startDate: '2026-12-01', totals: {revenueCents: 0, costCents: 1275000, resultCents: -1275000}}
           - {startDate: '2027-01-01', totals: {revenueCents: 8640000, costCents: 0, resultCents: 8640000}}
         categories:
-          - {category: cattle_sale, isInResult: true, entryCount: 1, inCents: 8640000, outCents: 0}
-          - {category: feed, isInResult: true, entryCount: 1, inCents: 0, outCents: 1275000}
+          - {category: cattle_sale, isInResult: true, entryCount: 1, inCount: 1, inCents: 8640000, outCents: 0}
+          - {category: feed, isInResult: true, entryCount: 1, inCount: 0, inCents: 0, outCents: 1275000}
         properties: [{name: Fazenda Santa Luzia, totals: *farmResult}]
-        unclassified: {category: unclassified, isInResult: false, entryCount: 1, inCents: 0, outCents: 280000}
+        unclassified: {category: unclassified, isInResult: false, entryCount: 1, inCount: 0, inCents: 0, outCents: 280000}
     UnclassifiedCounterparty:
       type: object
       required: [transactionId, name, description, entryCount, amountCents]

@@ -71,15 +71,17 @@ func (t *timeline) chooseCashBookCategory(transaction ledger.Transaction) api.An
 
 func buildAnnotation(category api.AnnotationCategory, documentNumber int, ranch, cropFarm api.FarmProperty) api.Annotation {
 	annotation := api.Annotation{
-		Category: category, PropertyID: ranch.ID, DocumentType: api.AnnotationDocumentTypeNotaFiscal, DocumentNumber: strconv.Itoa(documentNumber),
+		Category: category, DocumentType: api.AnnotationDocumentTypeNotaFiscal, DocumentNumber: strconv.Itoa(documentNumber),
 	}
 	switch category {
 	case api.AnnotationCategoryPersonal:
 		return api.Annotation{Category: category}
 	case api.AnnotationCategoryLabour:
-		annotation.DocumentType = api.AnnotationDocumentTypeReceipt
+		annotation.PropertyID, annotation.DocumentType = ranch.ID, api.AnnotationDocumentTypeReceipt
 	case api.AnnotationCategoryGrainSale, api.AnnotationCategorySeedFertilizer, api.AnnotationCategoryFuel, api.AnnotationCategoryMachinery:
 		annotation.PropertyID = cropFarm.ID
+	default:
+		annotation.PropertyID = ranch.ID
 	}
 	return annotation
 }

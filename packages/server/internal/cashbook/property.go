@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"porteira/server/internal/api"
 	"porteira/server/internal/apierror"
@@ -109,7 +110,8 @@ func saveProperty(tx *gorm.DB, saved property) (api.FarmProperty, error) {
 	if saved.Name == "" {
 		return api.FarmProperty{}, ErrPropertyNameEmpty.WithField("name")
 	}
-	err := tx.Save(&saved).Error
+	upsert := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoUpdates: clause.AssignmentColumns([]string{"name"})}
+	err := tx.Clauses(upsert).Create(&saved).Error
 	if database.IsConstraintViolation(err, "properties_unique_name") {
 		return api.FarmProperty{}, ErrPropertyNameTaken.WithField("name")
 	}

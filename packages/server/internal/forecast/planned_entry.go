@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"porteira/server/internal/api"
 	"porteira/server/internal/apierror"
@@ -158,7 +159,11 @@ func savePlannedEntry(tx *gorm.DB, accountID, entryID uuid.UUID, request api.Pla
 	if err := validateEntry(entry, today); err != nil {
 		return api.PlannedEntry{}, err
 	}
-	if err := tx.Save(&entry).Error; err != nil {
+	upsert := clause.OnConflict{
+		Columns:   []clause.Column{{Name: "id"}},
+		DoUpdates: clause.AssignmentColumns([]string{"description", "direction", "amount_cents", "start_date", "is_monthly", "end_date"}),
+	}
+	if err := tx.Clauses(upsert).Create(&entry).Error; err != nil {
 		return api.PlannedEntry{}, fmt.Errorf("save planned entry id=%s: %w", entryID, err)
 	}
 	return entry.toResponse(today), nil
