@@ -71,8 +71,8 @@ test('crop form', async ({ app, dev, page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'insurance-15-form-crop');
   await app.pressButton(t('common.back'));
-  await captureWithText(app, 'insurance.discard.title', '16-discard');
-  await app.pressButton(t('insurance.discard.keepEditing'));
+  await captureWithText(app, 'discard.title', '16-discard');
+  await app.pressButton(t('discard.keepEditing'));
   await app.pressButton(t('insurance.requestQuote'));
   await captureWithText(app, 'insurance.notice.submittedTitle', '20-submitted');
 });

@@ -77,8 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radii.card,
     overflow: 'hidden',
   },
@@ -94,5 +93,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   link: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, paddingHorizontal: 0, borderRadius: 0 },
   label: { flexShrink: 1 },
-  largeLabel: { fontSize: 16 },
+  largeLabel: { fontSize: 16, letterSpacing: -0.3 },
 }));

@@ -50,7 +50,7 @@ export function FlowHeader({ title, actions, onBack, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  tabHeader: { minHeight: 60, paddingHorizontal: spacing.lg, alignContent: 'center' },
+  tabHeader: { minHeight: 60, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, alignContent: 'center' },
   flowHeader: { minHeight: 56, paddingHorizontal: spacing.xs },
   flowTitle: { flex: 1 },
   side: { minWidth: sizes.touchTarget, flexDirection: 'row' },
