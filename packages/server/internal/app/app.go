@@ -108,7 +108,7 @@ func New(dependencies Dependencies) (*App, error) {
 	app.MarketData = &marketdata.Service{Services: services, RateSource: dependencies.RateSource}
 	app.Hedges = &hedge.Service{Services: services}
 	app.Insurance = &insurance.Service{Services: services}
-	app.Support = &support.Service{Services: services, Consortiums: app.Consortiums, Hedges: app.Hedges, Insurance: app.Insurance}
+	app.Support = &support.Service{Services: services, Hedges: app.Hedges}
 	app.Forecasts = &forecast.Service{Services: services, Hedges: app.Hedges}
 	app.Customers = &customer.Service{
 		Services:          services,

@@ -13,11 +13,9 @@ import (
 	"porteira/server/internal/api"
 	"porteira/server/internal/apierror"
 	"porteira/server/internal/auth"
-	"porteira/server/internal/consortium"
 	"porteira/server/internal/core"
 	"porteira/server/internal/database"
 	"porteira/server/internal/hedge"
-	"porteira/server/internal/insurance"
 	"porteira/server/internal/support/intent"
 )
 
@@ -32,9 +30,7 @@ var (
 // Service is the customer's side of a conversation.
 type Service struct {
 	core.Services
-	Consortiums *consortium.Service
-	Hedges      *hedge.Service
-	Insurance   *insurance.Service
+	Hedges *hedge.Service
 }
 
 // Inquiry is a customer's message with the bot's answers, before either is stored.
