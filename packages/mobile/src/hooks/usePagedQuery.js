@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { useIsOffline } from '../stores/connectivityStore';
 import { useAction } from './useAction';
 import { useCachedQuery } from './useCachedQuery';
+import { useIsOffline } from '../stores/connectivityStore';
 
 /**
  * A `useCachedQuery` for `{items, nextCursor}` pages. Only the first page is cached. The later ones

@@ -1,8 +1,8 @@
-import { applyLanguage } from '../services/i18n';
 import { readAmountChange } from './amountInput';
 import { parseDate } from './dates';
 import { parseAmount, parseDecimal } from './parseNumber';
 import { formatTaxId, parseTaxId } from './taxId';
+import { applyLanguage } from '../services/i18n';
 
 describe('tax IDs', () => {
   test.each([

@@ -15,7 +15,7 @@ export function QuotaListScreen({ navigation }) {
   const openCatalogue = () => navigation.navigate('GroupList');
 
   const catalogueButton = quotasQuery.data?.length > 0 && (
-    <Button variant="pill" icon="add" label={t('quotas.groups')} onPress={openCatalogue} />
+    <Button variant="pill" label={t('quotas.groups')} onPress={openCatalogue} />
   );
   const emptyState = (
     <EmptyState
