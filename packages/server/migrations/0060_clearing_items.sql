@@ -19,7 +19,8 @@ CREATE TABLE clearing_items (
     batch_id     uuid REFERENCES clearing_batches,
     created_at   timestamptz NOT NULL
 );
-CREATE INDEX clearing_items_by_batch ON clearing_items (batch_id, created_at, id);
+CREATE INDEX clearing_items_by_batch ON clearing_items (batch_id, created_at, id) WHERE batch_id IS NOT NULL;
+CREATE INDEX clearing_items_waiting ON clearing_items (created_at, id) WHERE batch_id IS NULL;
 
 CREATE TABLE clearing_returns (
     id           uuid PRIMARY KEY,

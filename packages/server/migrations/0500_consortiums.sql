@@ -18,6 +18,8 @@ CREATE TABLE consortium_groups (
     created_at         timestamptz NOT NULL
 );
 CREATE INDEX consortium_groups_next_draw ON consortium_groups (next_draw_at);
+CREATE INDEX consortium_groups_list ON consortium_groups (created_at, id);
+CREATE INDEX consortium_groups_open ON consortium_groups (credit_value_cents, id) WHERE slots_open > 0;
 
 CREATE TABLE quotas (
     id                       uuid PRIMARY KEY,

@@ -25,7 +25,8 @@ CREATE TABLE hedge_requests (
 );
 CREATE INDEX hedge_requests_by_customer ON hedge_requests (customer_id, created_at, id);
 CREATE INDEX hedge_requests_by_status ON hedge_requests (status, created_at, id);
-CREATE INDEX hedge_requests_due ON hedge_requests (maturity) WHERE status = 'accepted';
+CREATE INDEX hedge_requests_queue ON hedge_requests (status, requested_at, id);
+CREATE INDEX hedge_requests_due ON hedge_requests (maturity, id) WHERE status = 'accepted';
 
 CREATE TABLE hedge_quotes (
     id                 uuid PRIMARY KEY,

@@ -11,8 +11,10 @@ import (
 	"porteira/server/internal/job"
 )
 
-const hasFillPriceSQL = `EXISTS (
-	SELECT FROM investment_prices WHERE product_id = investment_orders.product_id AND priced_at > investment_orders.created_at
+// hasFillPriceSQL reads one index entry per order. EXISTS is planned as a join with every price.
+const hasFillPriceSQL = `coalesce(
+	(SELECT max(priced_at) FROM investment_prices WHERE product_id = investment_orders.product_id) > investment_orders.created_at,
+	false
 )`
 
 // ListJobs returns the accrual, fill and settlement jobs.
