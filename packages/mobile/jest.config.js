@@ -21,5 +21,9 @@ function buildProject(platform) {
   };
 }
 
-// The first test of a file also transpiles the screens that it opens.
-module.exports = { projects: ['ios', 'android'].map(buildProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(buildProject),
+  maxWorkers: '100%',
+  // The first test of a file also transpiles the screens that it opens.
+  testTimeout: 120_000,
+};

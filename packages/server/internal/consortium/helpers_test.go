@@ -18,7 +18,7 @@ import (
 
 const initialBalanceCents = 200_000_00
 
-// testGroup is a server with the specification's example group. Its first draw is on 2027-01-20 at
+// testGroup is a server with a group of R$100,000. Its first draw is on 2027-01-20 at
 // 19:00, and a quota bought at the start has instalment 2 due on Monday 2027-02-15.
 type testGroup struct {
 	*apitest.Server

@@ -20,7 +20,7 @@ var groupFields = apitest.Fields{
 	"slotsTotal": "50", "dueDay": "15", "firstDrawAt": "2027-01-20T19:00", "bidCutoffAt": "2027-01-19T18:00",
 }
 
-// scenario is an operator who has created the specification's example group, and its one member.
+// scenario is an operator who has created a group of R$100,000, and its one member.
 type scenario struct {
 	*apitest.Server
 	operator  *apitest.StaffClient
