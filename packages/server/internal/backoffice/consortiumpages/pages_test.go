@@ -82,8 +82,8 @@ func TestGroupFormExplainsAnInvalidField(t *testing.T) {
 		{"creditValue", "999,99", "The minimum is R$1,000.00."},
 		{"adminFeePct", "51", "The maximum is 50."},
 		{"firstDrawAt", "2027-01-30T19:00", "Choose a day from 1 to 28"},
-		{"bidCutoffAt", "2027-01-20T19:00", "The cutoff must be in the future and before the draw."},
-		{"bidCutoffAt", "2027-01-07T19:00", "The cutoff must be in the future and before the draw."},
+		{"bidCutoffAt", "2027-01-20T19:00", "The cutoff must be in the future, and in the 14 days before the draw."},
+		{"bidCutoffAt", "2027-01-07T19:00", "The cutoff must be in the future, and in the 14 days before the draw."},
 	}
 	for _, testCase := range cases {
 		fields := maps.Clone(groupFields)
