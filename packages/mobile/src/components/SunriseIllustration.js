@@ -5,7 +5,7 @@ import Svg, { Circle, Defs, LinearGradient, Path, RadialGradient, Rect, Stop } f
 import { LOGO_PATH } from '../constants/logo';
 import { useTheme } from '../hooks/useTheme';
 
-const MIN_HEIGHT = 176;
+const MIN_HEIGHT = 164;
 const HORIZON_Y = 300;
 const FURROWS_PATH = Array.from({ length: 25 }, (_, index) => {
   const offset = index - 12;
@@ -27,7 +27,7 @@ export function SunriseIllustration() {
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 10 390 440"
+        viewBox="0 0 390 450"
         preserveAspectRatio="xMidYMid slice"
         style={StyleSheet.absoluteFill}
       >
